@@ -1,0 +1,2 @@
+export { PlatformServicesContext, usePlatformServices } from './context';
+export type * from './types';
