@@ -1,0 +1,183 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/atoms';
+import { FieldFrame, PickerButton } from '@/components/molecules';
+import {
+  combineDateAndTime,
+  formatDateRange,
+  formatTimeZone,
+  formatZoneSuffix,
+  getToday,
+  joinDetails,
+  parseDateTime,
+  splitInstant,
+  type DateRange,
+} from '@/utils';
+
+import { DateRangeSheet, type DateRangeLimits } from '../DateRangeSheet';
+import { DateTimeInput } from '../DateTimeInput';
+import type { FieldProps } from './types';
+
+type DateLimits = { maximumDate?: string; minimumDate?: string };
+
+type StringFieldProps<TValues extends FieldValues, TOutput> = FieldProps<
+  TValues,
+  TOutput,
+  string
+>;
+
+/** Holds `YYYY-MM-DD`, or "" while empty. */
+export function DateField<TValues extends FieldValues, TOutput>(
+  props: DateLimits &
+    StringFieldProps<TValues, TOutput> & { timeZone?: string },
+): ReactElement {
+  return <WallClockField {...props} mode="date" />;
+}
+
+/** Holds `HH:MM`, or "" while empty. */
+export function TimeField<TValues extends FieldValues, TOutput>(
+  props: StringFieldProps<TValues, TOutput>,
+): ReactElement {
+  return <WallClockField {...props} mode="time" />;
+}
+
+/**
+ * Holds an RFC 3339 instant, or "" while empty, and edits it as a date and a time in `timeZone`.
+ * The first pick of an empty field takes its other half from `defaultInstant` (default: now).
+ */
+export function DateTimeField<TValues extends FieldValues, TOutput>({
+  control,
+  defaultInstant,
+  disabled,
+  hint,
+  label,
+  name,
+  timeZone,
+  ...limits
+}: DateLimits &
+  StringFieldProps<TValues, TOutput> & {
+    defaultInstant?: string;
+    timeZone: string;
+  }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const instant: string = field.value;
+  const { date, time } = splitInstant(instant || defaultInstant, timeZone);
+  const isForeignZone =
+    formatZoneSuffix(
+      parseDateTime(combineDateAndTime(date, time, timeZone), timeZone),
+    ) !== '';
+  const inputProps = { disabled, invalid: fieldState.invalid };
+
+  return (
+    <FieldFrame
+      error={fieldState.error?.message}
+      hint={joinDetails(
+        isForeignZone && `${formatTimeZone(timeZone)} time`,
+        hint,
+      )}
+      label={label}
+    >
+      <Row align="stretch" gap="sm" wrap>
+        <View style={styles.date}>
+          <DateTimeInput
+            {...inputProps}
+            {...limits}
+            initialValue={date}
+            label={`${label} date`}
+            mode="date"
+            onChange={(nextDate) =>
+              field.onChange(combineDateAndTime(nextDate, time, timeZone))
+            }
+            value={instant && date}
+          />
+        </View>
+        <View style={styles.time}>
+          <DateTimeInput
+            {...inputProps}
+            initialValue={time}
+            label={`${label} time`}
+            mode="time"
+            onChange={(nextTime) =>
+              field.onChange(combineDateAndTime(date, nextTime, timeZone))
+            }
+            value={instant && time}
+          />
+        </View>
+      </Row>
+    </FieldFrame>
+  );
+}
+
+export function DateRangeField<TValues extends FieldValues, TOutput>({
+  control,
+  disabled,
+  hint,
+  label,
+  name,
+  ...limits
+}: DateRangeLimits & FieldProps<TValues, TOutput, DateRange>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <FieldFrame error={fieldState.error?.message} hint={hint} label={label}>
+      <PickerButton
+        disabled={disabled}
+        icon={Calendar}
+        invalid={fieldState.invalid}
+        label={label}
+        onPress={() => setIsOpen(true)}
+        placeholder="Dates"
+        valueText={formatDateRange(field.value)}
+      />
+      <DateRangeSheet
+        {...limits}
+        onChange={field.onChange}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        value={field.value}
+        visible={isOpen}
+      />
+    </FieldFrame>
+  );
+}
+
+function WallClockField<TValues extends FieldValues, TOutput>({
+  control,
+  hint,
+  name,
+  timeZone,
+  ...inputProps
+}: DateLimits &
+  StringFieldProps<TValues, TOutput> & {
+    mode: 'date' | 'time';
+    timeZone?: string;
+  }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+
+  return (
+    <FieldFrame
+      error={fieldState.error?.message}
+      hint={hint}
+      label={inputProps.label}
+    >
+      <DateTimeInput
+        {...inputProps}
+        initialValue={
+          inputProps.mode === 'date' ? getToday(timeZone) : undefined
+        }
+        invalid={fieldState.invalid}
+        onChange={field.onChange}
+        value={field.value}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flexBasis: 148, flexGrow: 3 },
+  time: { flexBasis: 130, flexGrow: 1 },
+});

@@ -1,0 +1,3 @@
+export * from './DateTimeFields';
+export * from './SelectField';
+export * from './TextField';

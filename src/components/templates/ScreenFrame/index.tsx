@@ -1,0 +1,93 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, spacing, type Spacing } from '@/assets/theme';
+
+import { useRefreshControl } from './useRefreshControl';
+
+export type ScreenFrameProps = {
+  children: ReactNode;
+  /** Pinned above the keyboard or the bottom edge, for the primary action. */
+  footer?: ReactNode;
+  /** The space between children. Forms use `lg`. */
+  gap?: Spacing;
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+  /** False for a child that scrolls and pads itself, such as `PagedList`. */
+  scroll?: boolean;
+  /** Pinned below the header, for filters and search. */
+  toolbar?: ReactNode;
+};
+
+export function useIsInsideTabs(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}
+
+export function ScreenFrame({
+  children,
+  footer,
+  gap = 'md',
+  header,
+  onRefresh,
+  scroll = true,
+  toolbar,
+}: ScreenFrameProps & { header?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  // The tab bar covers the bottom inset itself.
+  const bottomInset = useIsInsideTabs() ? 0 : insets.bottom;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          paddingBottom: bottomInset,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingTop: insets.top,
+        },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header}
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        {scroll ? (
+          <ScrollView
+            contentContainerStyle={[styles.content, { gap: spacing[gap] }]}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: {
+    flexGrow: 1,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
+  fill: { flex: 1 },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  screen: { backgroundColor: colors.canvas, flex: 1 },
+  toolbar: {
+    gap: spacing.md,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+}));
