@@ -97,17 +97,10 @@ export function buildMoneySchema(
 ): z.ZodType<number, string> {
   const example =
     currencyDigits === 0 ? '25' : `25.${'5'.padEnd(currencyDigits, '0')}`;
-  return z.string().transform((text, context) => {
-    const amountMinor = parseMoney(text, currencyDigits);
-    if (amountMinor === null) {
-      context.addIssue({
-        code: 'custom',
-        message: `Enter an amount, such as ${example}.`,
-      });
-      return z.NEVER;
-    }
-    return amountMinor;
-  });
+  return z
+    .string()
+    .transform((text) => parseMoney(text, currencyDigits))
+    .pipe(z.number(`Enter an amount, such as ${example}.`));
 }
 
 function splitAmount(

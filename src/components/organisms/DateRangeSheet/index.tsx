@@ -100,9 +100,7 @@ function DateRangeEditor({
           label="From"
           minimumDate={minimumDate}
           mode="date"
-          onChange={(from) =>
-            setDraft({ from, to: from > draft.to ? from : draft.to })
-          }
+          onChange={(from) => setDraft({ from, to: Math.max(from, draft.to) })}
           value={draft.from}
         />
       </FieldFrame>
@@ -112,9 +110,7 @@ function DateRangeEditor({
           label="To"
           minimumDate={minimumDate}
           mode="date"
-          onChange={(to) =>
-            setDraft({ from: to < draft.from ? to : draft.from, to })
-          }
+          onChange={(to) => setDraft({ from: Math.min(to, draft.from), to })}
           value={draft.to}
         />
       </FieldFrame>

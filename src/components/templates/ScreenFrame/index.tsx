@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +22,7 @@ export type ScreenFrameProps = {
 };
 
 export function useIsInsideTabs(): boolean {
-  return use(BottomTabBarHeightContext) !== undefined;
+  return use(TabBarLayoutContext) !== undefined;
 }
 
 export function ScreenFrame({
