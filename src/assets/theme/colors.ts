@@ -68,7 +68,7 @@ export const avatarColors = [
 
 const TINT_OPACITY = 0.14;
 
-/** Returns the background of a chip or banner whose text has the given `tone`. */
+/** Returns the background of a chip whose text has the given `tone`. */
 export function getTintColor(colors: ThemeColors, tone: Tone): string {
   return applyOpacity(getToneColor(colors, tone), TINT_OPACITY);
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 
 import {
   createThemedStyles,
@@ -15,6 +15,9 @@ import {
 import { AppText } from '../AppText';
 import { Icon, type IconComponent } from '../Icon';
 import { Touchable } from '../Touchable';
+
+/** Below this window width, a row of compact buttons drops its icons to keep its labels whole. */
+const MIN_WIDTH_FOR_ICON_ROW = 375;
 
 const LABEL_TONES = {
   destructive: 'negative',
@@ -55,6 +58,9 @@ export function Button({
   const styles = useStyles();
   const tone = disabled ? 'muted' : LABEL_TONES[variant];
   const isLink = variant === 'link';
+  const { fontScale, width } = useWindowDimensions();
+  const isCrowded =
+    fill && size === 'compact' && width / fontScale < MIN_WIDTH_FOR_ICON_ROW;
 
   return (
     <Touchable
@@ -75,7 +81,7 @@ export function Button({
       {busy && (
         <ActivityIndicator aria-hidden color={getToneColor(colors, tone)} />
       )}
-      {!busy && icon && <Icon icon={icon} tone={tone} />}
+      {!busy && !isCrowded && icon && <Icon icon={icon} tone={tone} />}
       <AppText
         align="center"
         tone={tone}
@@ -98,12 +104,17 @@ const useStyles = createThemedStyles((colors) => ({
   compact: {
     borderRadius: radius.control,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
   },
   destructive: { backgroundColor: getTintColor(colors, 'negative') },
   destructiveFilled: { backgroundColor: colors.destructiveFill },
   disabled: { backgroundColor: colors.surfaceRaised, opacity: 0.7 },
-  fill: { flexBasis: 'auto', flexGrow: 1, flexShrink: 1 },
+  fill: {
+    flexBasis: 'auto',
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+  },
   link: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

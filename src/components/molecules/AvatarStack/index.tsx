@@ -45,7 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     width: AVATAR_SIZES.medium + 2 * RING_WIDTH,
   },
-  overlap: { marginLeft: -9 },
+  overlap: { marginLeft: -7 },
   ring: {
     borderColor: colors.surface,
     borderRadius: radius.full,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radius } from '@/assets/theme';
-import { Icon, Row, Touchable } from '@/components/atoms';
+import { Icon, Touchable } from '@/components/atoms';
 
 import { ListRow, ROW_HIT_SLOP, type ListRowProps } from '../ListRow';
 
@@ -29,7 +29,6 @@ function ChoiceRow({
   disabled = false,
   onPress,
   role,
-  trailing,
   ...rowProps
 }: Props & { role: 'checkbox' | 'radio' }): ReactElement {
   const styles = useStyles();
@@ -45,19 +44,12 @@ function ChoiceRow({
     >
       <ListRow
         {...rowProps}
-        trailing={
-          <Row gap="sm">
-            {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-            <View
-              style={[
-                styles.indicator,
-                styles[role],
-                checked && styles.checked,
-              ]}
-            >
-              {checked && <Icon icon={Check} size="small" tone="onAction" />}
-            </View>
-          </Row>
+        control={
+          <View
+            style={[styles.indicator, styles[role], checked && styles.checked]}
+          >
+            {checked && <Icon icon={Check} size="small" tone="onAction" />}
+          </View>
         }
       />
     </Touchable>
@@ -80,5 +72,4 @@ const useStyles = createThemedStyles((colors) => ({
     width: 24,
   },
   radio: { borderRadius: radius.full },
-  trailing: { flexShrink: 1 },
 }));

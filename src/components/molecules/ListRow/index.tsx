@@ -13,6 +13,8 @@ import {
 
 export type ListRowProps = {
   accessibilityLabel?: string;
+  /** Stays at the right edge, in place of the chevron. */
+  control?: ReactNode;
   /** Shown in a tile, where `leading` is absent. */
   icon?: IconComponent;
   leading?: ReactNode;
@@ -22,7 +24,7 @@ export type ListRowProps = {
   testID?: string;
   title: string;
   tone?: 'accent' | 'caution' | 'default' | 'negative';
-  /** Replaces the chevron of a pressable row, and must then contain no control. */
+  /** A chip or a figure. It replaces the chevron, and moves below the text when the row is narrow. */
   trailing?: ReactNode;
   /** Muted text before the chevron, such as a setting's current value. */
   value?: string;
@@ -31,6 +33,7 @@ export type ListRowProps = {
 /** A row without padding of its own: put it in a `ListCard`, a `Card` or a `PagedList`. */
 export function ListRow({
   accessibilityLabel,
+  control,
   icon,
   leading,
   onPress,
@@ -48,31 +51,25 @@ export function ListRow({
         (icon && (
           <IconTile icon={icon} tone={tone === 'default' ? 'accent' : tone} />
         ))}
-      <View style={styles.text}>
-        <AppText numberOfLines={2} tone={tone} variant="bodyStrong">
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText tone={subtitleTone} variant="caption">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText numberOfLines={2} tone={tone} variant="bodyStrong">
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText tone={subtitleTone} variant="caption">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText numberOfLines={2} tone="muted">
+            {value}
           </AppText>
         ) : null}
+        {trailing}
       </View>
-      {value ? (
-        <AppText
-          align="right"
-          numberOfLines={2}
-          style={styles.trailing}
-          tone="muted"
-        >
-          {value}
-        </AppText>
-      ) : null}
-      {trailing ? (
-        <View style={styles.trailing}>{trailing}</View>
-      ) : (
-        onPress && <Icon icon={ChevronRight} />
-      )}
+      {control ?? (onPress && !trailing && <Icon icon={ChevronRight} />)}
     </>
   );
 
@@ -102,12 +99,19 @@ export const ROW_HIT_SLOP = {
 };
 
 const styles = StyleSheet.create({
+  body: {
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+  },
   row: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  text: { flex: 1, gap: 2 },
-  trailing: { maxWidth: '50%' },
+  text: { flexBasis: 112, flexGrow: 1, flexShrink: 1, gap: 2 },
 });

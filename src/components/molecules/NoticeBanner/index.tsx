@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getTintColor, radius, spacing, useTheme } from '@/assets/theme';
+import { applyOpacity, radius, spacing, useTheme } from '@/assets/theme';
 import {
   AppText,
   Button,
@@ -49,7 +49,10 @@ export function NoticeBanner({
       role={tone === 'negative' ? 'alert' : 'status'}
       style={[
         styles.banner,
-        { backgroundColor: getTintColor(colors, appearance.tone) },
+        {
+          backgroundColor: colors.surface,
+          borderColor: applyOpacity(colors[appearance.tone], 0.5),
+        },
       ]}
     >
       <Icon icon={icon ?? appearance.icon} tone={appearance.tone} />
@@ -72,5 +75,5 @@ export function NoticeBanner({
 
 const styles = StyleSheet.create({
   action: { marginBottom: -spacing.md, marginTop: -spacing.xs },
-  banner: { borderRadius: radius.control, padding: spacing.md },
+  banner: { borderRadius: radius.control, borderWidth: 1, padding: spacing.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, type Tone } from '@/assets/theme';
+import { radius, spacing, type Tone } from '@/assets/theme';
 import { AppText, Row } from '@/components/atoms';
 
 type Props = {
@@ -32,6 +32,7 @@ export function Stat({
         </AppText>
       </Row>
       <AppText
+        style={styles.value}
         tabular
         tone={tone}
         variant={size === 'medium' ? 'figure' : 'bodyStrong'}
@@ -44,5 +45,7 @@ export function Stat({
 
 const styles = StyleSheet.create({
   dot: { borderRadius: radius.full, height: 8, width: 8 },
-  stat: { flex: 1, gap: 2 },
+  stat: { alignSelf: 'flex-start', flex: 1, gap: 2 },
+  // A figure may use most of the gap to its neighbor before it wraps.
+  value: { marginRight: -spacing.sm },
 });

@@ -3,7 +3,6 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -109,15 +108,10 @@ function SheetPanel({
     >
       <Animated.View
         aria-hidden
+        onResponderRelease={onClose}
+        onStartShouldSetResponder={() => true}
         style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}
-      >
-        <Pressable
-          accessible={false}
-          onPress={onClose}
-          style={styles.fill}
-          tabIndex={-1}
-        />
-      </Animated.View>
+      />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[
