@@ -1,9 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { createThemedStyles, radius, sizes, spacing } from '@/assets/theme';
 import { AppText, Button, Icon, Row } from '@/components/atoms';
-import { formatDateTime } from '@/utils';
+import { formatDate, formatTime } from '@/utils';
 
 type Props = {
   /** False when the phone is online and the refresh failed. */
@@ -18,14 +19,25 @@ export function OfflineBanner({
   updatedAtMs,
 }: Props): ReactElement {
   const styles = useStyles();
-  const updatedAt = formatDateTime(new Date(updatedAtMs).toISOString());
+  const updatedAt = new Date(updatedAtMs).toISOString();
+  const isFromToday =
+    new Date(updatedAtMs).toDateString() === new Date().toDateString();
+  const lastUpdated = isFromToday
+    ? formatTime(updatedAt)
+    : `${formatDate(updatedAt, undefined, 'short')}, ${formatTime(updatedAt)}`;
 
   return (
     <Row gap="sm" role="status" style={styles.banner}>
       <Icon icon={CloudOff} tone="caution" />
-      <AppText fill style={styles.text} variant="caption">
-        {`${offline ? 'Offline' : 'Couldn’t refresh'} · Last updated ${updatedAt.replace(/^(?:Today|Yesterday)/, (day) => day.toLowerCase())}`}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant="captionStrong">
+          {offline ? 'Offline' : 'Couldn’t refresh'}
+        </AppText>
+        <AppText
+          tone="muted"
+          variant="caption"
+        >{`Last updated ${lastUpdated}`}</AppText>
+      </View>
       {!offline && <Button label="Retry" onPress={onRetry} variant="link" />}
     </Row>
   );
@@ -38,5 +50,5 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
   },
-  text: { paddingVertical: spacing.sm },
+  text: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -100,7 +100,9 @@ function DateRangeEditor({
           label="From"
           minimumDate={minimumDate}
           mode="date"
-          onChange={(from) => setDraft({ from, to: Math.max(from, draft.to) })}
+          onChange={(from) =>
+            setDraft(from > draft.to ? { from, to: from } : { ...draft, from })
+          }
           value={draft.from}
         />
       </FieldFrame>
@@ -110,7 +112,9 @@ function DateRangeEditor({
           label="To"
           minimumDate={minimumDate}
           mode="date"
-          onChange={(to) => setDraft({ from: Math.min(to, draft.from), to })}
+          onChange={(to) =>
+            setDraft(to < draft.from ? { from: to, to } : { ...draft, to })
+          }
           value={draft.to}
         />
       </FieldFrame>
