@@ -1,0 +1,4 @@
+fn main() {
+    // `sqlx::migrate!` embeds this directory, and Cargo does not track it otherwise.
+    println!("cargo:rerun-if-changed=migrations");
+}

@@ -1,0 +1,64 @@
+use std::time::Duration;
+
+use sqlx::{
+    Connection, PgConnection, PgPool, Postgres,
+    migrate::MigrateError,
+    pool::PoolConnection,
+    postgres::{PgConnectOptions, PgPoolOptions},
+};
+use uuid::Uuid;
+
+pub type PooledConnection = PoolConnection<Postgres>;
+
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+const IDLE_DURATION_BEFORE_PING: Duration = Duration::from_secs(1);
+
+pub fn create_pool(options: PgConnectOptions, max_connections: u32) -> PgPool {
+    let options = options.options([
+        ("statement_timeout", "20s"),
+        ("idle_in_transaction_session_timeout", "60s"),
+        // JIT compilation takes longer than any statement of this server.
+        ("jit", "off"),
+    ]);
+    PgPoolOptions::new()
+        .max_connections(max_connections)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        // A ping on every acquire adds a round trip to each request. Only an idle connection is
+        // likely to have outlived a database restart.
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > IDLE_DURATION_BEFORE_PING {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_lazy_with(options)
+}
+
+/// Applies pending migrations on a connection without a statement timeout. SQLx holds an
+/// advisory lock meanwhile, so instances can start together.
+pub async fn run_migrations(options: &PgConnectOptions) -> Result<(), MigrateError> {
+    let mut connection = PgConnection::connect_with(options).await?;
+    sqlx::migrate!().run(&mut connection).await?;
+    Ok(connection.close().await?)
+}
+
+/// Serializes an organization's writes to members, bookings and assignments until the transaction
+/// ends. Concurrent writers under an exclusion constraint would otherwise deadlock. Check-in and
+/// check-out do not take this lock.
+pub async fn lock_schedule(db: &mut PgConnection, organization_id: Uuid) -> sqlx::Result<()> {
+    acquire_advisory_lock(db, &format!("schedule {organization_id}")).await
+}
+
+/// Waits for the advisory lock `name`, and holds it until the transaction ends.
+pub async fn acquire_advisory_lock(db: &mut PgConnection, name: &str) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT FROM pg_advisory_xact_lock(hashtextextended($1, 0))",
+        name
+    )
+    .execute(db)
+    .await?;
+    Ok(())
+}

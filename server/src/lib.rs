@@ -1,0 +1,31 @@
+//! Crewpin's HTTP API. An entry point builds an [`state::AppState`] and calls [`server::serve`].
+
+pub mod access;
+pub mod audit;
+pub mod auth;
+pub mod billing;
+pub mod clock;
+pub mod config;
+pub mod database;
+pub mod enums;
+pub mod error;
+pub mod events;
+pub mod health;
+pub mod http;
+pub mod invites;
+pub mod jobs;
+pub mod me;
+pub mod members;
+pub mod messaging;
+pub mod notifications;
+pub mod organizations;
+pub mod reference_data;
+pub mod reliability;
+pub mod routes;
+pub mod secrets;
+pub mod server;
+pub mod shifts;
+pub mod state;
+pub mod time_entries;
+pub mod time_zones;
+pub mod values;
