@@ -86,6 +86,8 @@ export default defineConfig(
       'unicorn/no-array-sort': 'off',
       'unicorn/prefer-structured-clone': 'off',
       'unicorn/prefer-top-level-await': 'off',
+      // Its fix turns a comparison of date strings into NaN.
+      'unicorn/prefer-math-min-max': 'off',
       // Prettier owns the case of number literals.
       'unicorn/number-literal-case': 'off',
       // TypeScript requires an explicit undefined in arguments and returns.

@@ -55,6 +55,9 @@ export default defineConfig(({ command }) => ({
   clearScreen: false,
   define: {
     __DEV__: String(command === 'serve'),
+    __DEV_SERVER_URL__: JSON.stringify(
+      `http://127.0.0.1:${process.env.PORT ?? 4000}`,
+    ),
     global: 'globalThis',
   },
   optimizeDeps: {

@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test';
+
+export * from './app';
+export * from './builders';
+export * from './captureScreen';
+export { test } from './fixtures';
+export * from './network';
+export * from './users';

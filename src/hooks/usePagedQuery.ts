@@ -1,0 +1,57 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+
+import type { Page, Topic } from '@/data';
+
+interface PagedQueryOptions<ListPage> {
+  enabled?: boolean;
+  fetchPage: (
+    cursor: string | undefined,
+    signal: AbortSignal,
+  ) => Promise<ListPage>;
+  /** Shows the previous key's items while a new key loads, as a search needs. */
+  keepPreviousData?: boolean;
+  queryKey: readonly [Topic, ...unknown[]];
+}
+
+export type PagedQuery<ListPage extends Page<unknown>> = UseInfiniteQueryResult<
+  InfiniteData<ListPage>
+> & {
+  /** The items of every loaded page. */
+  items: ListPage['items'][number][];
+  /** Loads the next page, unless there is none or a request is in flight. */
+  loadMore: () => void;
+};
+
+export function usePagedQuery<ListPage extends Page<unknown>>(
+  options: PagedQueryOptions<ListPage>,
+): PagedQuery<ListPage> {
+  const query = useInfiniteQuery({
+    enabled: options.enabled,
+    // null, because a persisted undefined is restored as null.
+    initialPageParam: null as null | string,
+    placeholderData: options.keepPreviousData ? keepPreviousData : undefined,
+    queryFn: ({ pageParam, signal }) =>
+      options.fetchPage(pageParam ?? undefined, signal),
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    queryKey: options.queryKey,
+  });
+  const { data, fetchNextPage, hasNextPage, isFetching } = query;
+
+  const items = useMemo(
+    () => data?.pages.flatMap((page) => page.items) ?? [],
+    [data],
+  );
+  const loadMore = useCallback(() => {
+    if (hasNextPage && !isFetching) {
+      void fetchNextPage();
+    }
+  }, [fetchNextPage, hasNextPage, isFetching]);
+
+  return { ...query, items, loadMore };
+}

@@ -1,0 +1,13 @@
+import { AppRegistry } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+
+import { App, type AppProps } from './App';
+
+/** The module name that AppDelegate.swift and MainActivity.kt start. */
+export const APP_NAME = 'Crewpin';
+
+export function registerApp(props: AppProps): void {
+  AppRegistry.registerComponent(APP_NAME, () => () => (
+    <App initialMetrics={initialWindowMetrics} {...props} />
+  ));
+}
