@@ -28,6 +28,9 @@ struct Arguments {
     /// Run the periodic jobs only on `POST /dev/jobs/run`.
     #[arg(long)]
     no_scheduler: bool,
+    /// Start with the clock frozen at this RFC 3339 instant.
+    #[arg(long)]
+    now: Option<jiff::Timestamp>,
 }
 
 #[tokio::main]
@@ -50,6 +53,7 @@ async fn main() -> ExitCode {
 async fn run_server(arguments: Arguments) -> anyhow::Result<()> {
     let options = prepare_database(&arguments.database_url).await?;
     let fakes = Fakes::default();
+    fakes.clock.freeze_at(arguments.now);
     let state =
         AppState::new(fakes.create_dependencies(database::create_pool(options, POOL_SIZE))?);
     let _scheduler = if arguments.no_scheduler {
