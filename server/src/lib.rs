@@ -6,6 +6,7 @@ pub mod auth;
 pub mod billing;
 pub mod clock;
 pub mod config;
+pub mod csv_export;
 pub mod database;
 pub mod enums;
 pub mod error;
