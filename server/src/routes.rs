@@ -34,6 +34,7 @@ struct ApiDocument;
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         .merge(crate::auth::create_router())
+        .merge(crate::availability::create_router())
         .merge(crate::billing::create_router())
         .merge(crate::health::create_router())
         .merge(crate::invites::create_router())
