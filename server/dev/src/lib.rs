@@ -1,5 +1,6 @@
 //! Development tooling: fakes, the `/dev` routes and demo data. The release binary links none of it.
 
+pub mod demo;
 pub mod fakes;
 pub mod routes;
 

@@ -5,8 +5,9 @@ use std::{net::Ipv4Addr, process::ExitCode};
 use anyhow::{Context, anyhow};
 use axum::http::{HeaderValue, Uri};
 use clap::Parser;
-use crewpin_dev::{DEFAULT_DATABASE_URL, fakes::Fakes};
+use crewpin_dev::{DEFAULT_DATABASE_URL, demo, fakes::Fakes};
 use crewpin_server::{database, jobs, routes, server, state::AppState};
+use jiff::Timestamp;
 use sqlx::{Postgres, migrate::MigrateDatabase, postgres::PgConnectOptions};
 use tokio::net::TcpListener;
 use tower_http::cors::{AllowOrigin, CorsLayer};
@@ -30,7 +31,7 @@ struct Arguments {
     no_scheduler: bool,
     /// Start with the clock frozen at this RFC 3339 instant.
     #[arg(long)]
-    now: Option<jiff::Timestamp>,
+    now: Option<Timestamp>,
 }
 
 #[tokio::main]
@@ -56,6 +57,11 @@ async fn run_server(arguments: Arguments) -> anyhow::Result<()> {
     fakes.clock.freeze_at(arguments.now);
     let state =
         AppState::new(fakes.create_dependencies(database::create_pool(options, POOL_SIZE))?);
+    if !arguments.no_demo_data {
+        demo::seed_demo_data(&state.pool, state.now())
+            .await
+            .context("Cannot seed the demo data")?;
+    }
     let _scheduler = if arguments.no_scheduler {
         None
     } else {

@@ -16,7 +16,10 @@ use crewpin_server::{
 };
 use serde::Deserialize;
 
-use crate::fakes::{Fakes, SentMessage};
+use crate::{
+    demo::{self, Login},
+    fakes::{Fakes, SentMessage},
+};
 
 #[derive(Clone)]
 struct DevState {
@@ -28,6 +31,7 @@ pub fn create_router(app: AppState, fakes: Fakes) -> Router {
     Router::new()
         .route("/dev/clock", put(set_clock))
         .route("/dev/jobs/run", post(run_jobs))
+        .route("/dev/logins", get(list_logins))
         .route("/dev/messages", get(list_messages))
         .with_state(DevState { app, fakes })
 }
@@ -64,4 +68,8 @@ async fn list_messages(
     Ok(Json(Page::from_all(
         state.fakes.messages.find_messages(recipient.as_str()),
     )))
+}
+
+async fn list_logins() -> Json<Page<Login>> {
+    Json(Page::from_all(demo::list_logins()))
 }
