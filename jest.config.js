@@ -9,6 +9,7 @@ const UNCOMPILED_PACKAGES = [
   'react-native',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 function createProject(platform) {

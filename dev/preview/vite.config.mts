@@ -50,7 +50,10 @@ export default defineConfig(({ command }) => ({
     minify: false,
     outDir: path.join(projectRoot, 'build/preview'),
     reportCompressedSize: false,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: {
+      checks: { moduleLevelDirective: false, pluginTimings: false },
+      moduleTypes,
+    },
   },
   clearScreen: false,
   define: {
