@@ -1,5 +1,18 @@
 import type { ComponentType } from 'react';
 
+import { CodeEntryScreen, SignInScreen } from '@/screens/Auth';
+import { MoreScreen } from '@/screens/More';
+import {
+  AcceptInviteScreen,
+  CreateOrganizationScreen,
+} from '@/screens/Onboarding';
+import {
+  DeleteAccountScreen,
+  OrganizationSettingsScreen,
+  ProfileScreen,
+  SettingsScreen,
+} from '@/screens/Settings';
+
 import type { ScreenName, ScreenProps } from './types';
 
 export type ScreenComponents = {
@@ -9,6 +22,15 @@ export type ScreenComponents = {
 /** The component of each route. routes.ts decides where a route appears. */
 export const screenComponents: ScreenComponents = {
   // Account and team
+  AcceptInvite: AcceptInviteScreen,
+  CodeEntry: CodeEntryScreen,
+  CreateOrganization: CreateOrganizationScreen,
+  DeleteAccount: DeleteAccountScreen,
+  More: MoreScreen,
+  OrganizationSettings: OrganizationSettingsScreen,
+  Profile: ProfileScreen,
+  Settings: SettingsScreen,
+  SignIn: SignInScreen,
 
   // Shifts
 

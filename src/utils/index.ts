@@ -3,3 +3,4 @@ export * from './durations';
 export * from './money';
 export * from './text';
 export * from './times';
+export * from './identifiers';

@@ -19,3 +19,4 @@ export * from './Stat';
 export * from './StatTile';
 export * from './Stepper';
 export * from './SwitchRow';
+export * from './CodeInput';

@@ -7,3 +7,4 @@ export * from './FormFields';
 export * from './OptionPicker';
 export * from './QueryContent';
 export * from './Toast';
+export * from './FormSheet';

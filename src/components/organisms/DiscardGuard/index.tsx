@@ -42,16 +42,32 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
       isLeaveAllowed.current = true;
     },
     discardSheet: (
-      <ConfirmationSheet
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
-        destructive
-        message="What you entered here hasn’t been saved."
+      <DiscardSheet
         onClose={() => setBlockedAction(null)}
-        onConfirm={discardInput}
-        title="Discard changes?"
+        onDiscard={discardInput}
         visible={blockedAction !== null}
       />
     ),
   };
+}
+
+export function DiscardSheet({
+  onDiscard,
+  ...sheetProps
+}: {
+  onClose: () => void;
+  onDiscard: () => void;
+  visible: boolean;
+}): ReactElement {
+  return (
+    <ConfirmationSheet
+      {...sheetProps}
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      destructive
+      message="What you entered here hasn’t been saved."
+      onConfirm={onDiscard}
+      title="Discard changes?"
+    />
+  );
 }

@@ -1,3 +1,4 @@
 export * from './DateTimeFields';
 export * from './SelectField';
 export * from './TextField';
+export * from './IdentifierField';

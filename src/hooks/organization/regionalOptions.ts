@@ -1,0 +1,56 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { FixedOffsetZone } from 'luxon';
+
+import type { Option } from '@/components';
+import {
+  fetchRegionalData,
+  type RegionalData,
+} from '@/data/services/regionalData';
+import { formatTimeZone, joinDetails } from '@/utils';
+
+export interface RegionalOptions {
+  currencies: Option[];
+  timeZones: Option[];
+}
+
+/** The server's time zones and currencies, as options for a picker. */
+export function useRegionalOptions(): UseQueryResult<RegionalOptions> {
+  return useQuery({
+    meta: { persist: false },
+    queryFn: ({ signal }) => fetchRegionalData(signal),
+    queryKey: ['organization', 'regional-data'],
+    select: buildRegionalOptions,
+    staleTime: 'static',
+  });
+}
+
+function buildRegionalOptions({
+  currencies,
+  timeZones,
+}: RegionalData): RegionalOptions {
+  return {
+    currencies: sortByLabel(
+      currencies.map(({ code, name }) => ({
+        description: code,
+        label: name,
+        value: code,
+      })),
+    ),
+    timeZones: sortByLabel(
+      timeZones.map(({ name, offsetMinutes }) => ({
+        description: joinDetails(
+          name.includes('/') && name.split('/')[0],
+          FixedOffsetZone.instance(offsetMinutes).name,
+        ),
+        label: formatTimeZone(name),
+        value: name,
+      })),
+    ),
+  };
+}
+
+function sortByLabel(options: Option[]): Option[] {
+  return options.sort((first, second) =>
+    first.label.localeCompare(second.label),
+  );
+}

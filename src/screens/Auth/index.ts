@@ -1,0 +1,4 @@
+export * from './CodeEntryScreen';
+export * from './CodeForm';
+export * from './IdentifierForm';
+export * from './SignInScreen';

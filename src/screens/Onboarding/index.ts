@@ -1,0 +1,4 @@
+export * from './AcceptInviteScreen';
+export * from './CreateOrganizationScreen';
+export * from './PendingInvites';
+export * from './SetupChecklist';

@@ -1,0 +1,30 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+
+import { showToast, SwitchRow } from '@/components';
+import { getErrorMessage } from '@/data';
+import { useSetNotificationsEnabled } from '@/hooks/account';
+import { useMe } from '@/hooks/session';
+
+export function NotificationsRow(): ReactElement {
+  const { data: me } = useMe();
+  const { isPending, mutate, variables } = useSetNotificationsEnabled();
+
+  function setEnabled(isEnabled: boolean): void {
+    if (!isPending) {
+      mutate(isEnabled, {
+        onError: (error) => showToast(getErrorMessage(error), 'negative'),
+      });
+    }
+  }
+
+  return (
+    <SwitchRow
+      icon={Bell}
+      onChange={setEnabled}
+      subtitle="Shift changes and reminders"
+      title="Notifications"
+      value={isPending ? variables : Boolean(me?.notificationsEnabled)}
+    />
+  );
+}

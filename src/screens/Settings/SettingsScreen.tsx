@@ -1,0 +1,91 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+
+import {
+  Avatar,
+  Button,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  StaleDataBanner,
+  TabScreen,
+} from '@/components';
+import { useMe, useMembership, useSignOut } from '@/hooks/session';
+import type { ScreenProps } from '@/navigation/types';
+import { TrialBanner } from '@/screens/shared';
+import { formatIdentifier } from '@/utils';
+
+import { NotificationsRow } from './NotificationsRow';
+import { OrganizationSwitcher } from './OrganizationSwitcher';
+import { PlanRow } from './PlanRow';
+import { ThemeRow } from './ThemeRow';
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const meQuery = useMe();
+  const { displayName, memberId, role } = useMembership();
+  const signOut = useSignOut();
+  const isOwner = role === 'owner';
+
+  return (
+    <TabScreen onRefresh={meQuery.refetch} title="Settings">
+      <StaleDataBanner query={meQuery} />
+      <TrialBanner />
+      <ListCard>
+        <ListRow
+          accessibilityLabel={`Profile, ${displayName}`}
+          leading={<Avatar name={displayName} />}
+          onPress={() => navigation.navigate('Profile')}
+          subtitle={formatIdentifier(
+            meQuery.data?.identifiers[0]?.identifier ?? '',
+          )}
+          title={displayName}
+        />
+        <ListRow
+          icon={Gauge}
+          onPress={() => navigation.navigate('Reliability', { memberId })}
+          title="My reliability"
+        />
+      </ListCard>
+
+      <SectionHeader title="Organization" variant="overline" />
+      <ListCard>
+        <OrganizationSwitcher />
+        {isOwner && <PlanRow />}
+        {isOwner && (
+          <ListRow
+            icon={SlidersHorizontal}
+            onPress={() => navigation.navigate('OrganizationSettings')}
+            subtitle="Name, time zone and setup time"
+            title="Organization settings"
+          />
+        )}
+        {isOwner && (
+          <ListRow
+            icon={KeyRound}
+            onPress={() => navigation.navigate('ImportSettings')}
+            subtitle="Connect your booking software"
+            title="Booking import key"
+          />
+        )}
+      </ListCard>
+
+      <SectionHeader title="Preferences" variant="overline" />
+      <ListCard>
+        <NotificationsRow />
+        <ThemeRow />
+      </ListCard>
+
+      <Button
+        icon={LogOut}
+        label="Sign out"
+        onPress={signOut}
+        variant="secondary"
+      />
+    </TabScreen>
+  );
+}

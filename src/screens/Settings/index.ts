@@ -1,0 +1,4 @@
+export * from './DeleteAccountScreen';
+export * from './OrganizationSettingsScreen';
+export * from './ProfileScreen';
+export * from './SettingsScreen';

@@ -1,0 +1,5 @@
+export * from './ErrorNotice';
+export * from './nameSchema';
+export * from './roles';
+export * from './TrialBanner';
+export * from './UpgradeSheet';
