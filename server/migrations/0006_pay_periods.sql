@@ -4,10 +4,14 @@ CREATE TABLE pay_periods (
     start_date date NOT NULL,
     end_date date NOT NULL,
     locked boolean NOT NULL DEFAULT false,
+    -- The organization's overtime settings at the time of the lock. NULL while unlocked.
+    overtime_threshold_minutes integer,
+    workweek_start_day smallint,
     CHECK (end_date >= start_date),
     CONSTRAINT pay_periods_no_overlap
         EXCLUDE USING gist (organization_id WITH =, daterange(start_date, end_date, '[]') WITH &&)
 );
+CREATE INDEX ON pay_periods (organization_id, start_date);
 CREATE INDEX pay_periods_locked ON pay_periods (organization_id, end_date) WHERE locked;
 
 -- Writers of time entries share this advisory lock, and a writer of pay_periods holds it
@@ -49,3 +53,14 @@ END $$;
 CREATE TRIGGER time_entries_period_unlocked
 BEFORE INSERT OR UPDATE OF check_in_at, check_out_at, accounting_date, hourly_rate_minor, approved
 ON time_entries FOR EACH ROW EXECUTE FUNCTION reject_locked_entry_change();
+
+-- The overtime of a locked period. It is stored because it also depends on the organization's
+-- settings and on the entries of neighbouring periods, which can still change.
+CREATE TABLE locked_overtime (
+    pay_period_id uuid NOT NULL REFERENCES pay_periods ON DELETE CASCADE,
+    -- Not a foreign key: its row lock could deadlock with a writer that waits for the advisory lock.
+    member_id uuid NOT NULL,
+    accounting_date date NOT NULL,
+    overtime_minutes bigint NOT NULL CHECK (overtime_minutes > 0),
+    PRIMARY KEY (pay_period_id, member_id, accounting_date)
+);

@@ -16,6 +16,7 @@ use crate::{
     events::{Change, Topic, publish_access_change, publish_change},
     http::Json,
     members::split_name,
+    pay_periods::{self, Schedule},
     reference_data::CurrencyCode,
     state::AppState,
     time_zones::{TimeZoneName, get_local_date, get_time_zone},
@@ -154,12 +155,15 @@ struct OrganizationUpdate {
     teardown_minutes: Option<MarginMinutes>,
 }
 
+/// A new `payPeriod` or `payPeriodAnchor` replaces the pay periods after the last locked one.
 #[utoipa::path(patch, path = "/organization", request_body = OrganizationUpdate, responses((status = OK, body = Organization)))]
 async fn update_organization(
     OwnerAccess(caller, mut db): OwnerAccess,
     Json(update): Json<OrganizationUpdate>,
 ) -> ApiResult<Json<Organization>> {
     let mut tx = db.begin().await?;
+    pay_periods::acquire_payroll_lock(&mut tx, caller.organization_id).await?;
+    let previous = load_organization(&mut tx, caller.organization_id).await?;
     sqlx::query!(
         "UPDATE organizations SET
              name = coalesce($2, name),
@@ -189,6 +193,9 @@ async fn update_organization(
     )
     .await?;
     let organization = load_organization(&mut tx, caller.organization_id).await?;
+    if Schedule::from(&organization) != Schedule::from(&previous) {
+        pay_periods::apply_schedule_change(&mut tx, &caller).await?;
+    }
     tx.commit().await?;
     Ok(Json(organization))
 }

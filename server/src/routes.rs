@@ -42,7 +42,10 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::members::create_router())
         .merge(crate::notifications::create_router())
         .merge(crate::organizations::create_router())
+        .merge(crate::pay_periods::create_router())
+        .merge(crate::payroll::create_router())
         .merge(crate::reference_data::create_router())
+        .merge(crate::reports::create_router())
         // Routes merged after this layer read their own body, with their own size limit.
         .layer(from_fn(buffer_body))
 }

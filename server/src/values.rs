@@ -201,7 +201,7 @@ impl DateRangeParams {
     }
 }
 
-#[derive(Clone, Copy, Debug)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct DateRange {
     pub from: Date,
     pub to: Date,
