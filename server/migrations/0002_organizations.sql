@@ -34,7 +34,8 @@ CREATE TABLE members (
     -- A lead's scope. NULL is all locations, including future ones.
     location_ids uuid[],
     active boolean NOT NULL DEFAULT true,
-    calendar_token_hash text UNIQUE,
+    -- Stored as it is, so that the member can copy their feed address again.
+    calendar_token text UNIQUE,
     created_at timestamptz NOT NULL,
     UNIQUE (organization_id, id),
     CONSTRAINT members_user_unique UNIQUE (user_id, organization_id),

@@ -1,10 +1,12 @@
 //! Crewpin's HTTP API. An entry point builds an [`state::AppState`] and calls [`server::serve`].
 
 pub mod access;
+pub mod attention;
 pub mod audit;
 pub mod auth;
 pub mod availability;
 pub mod billing;
+pub mod calendar;
 pub mod clock;
 pub mod config;
 pub mod csv_export;

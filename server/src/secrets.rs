@@ -1,4 +1,4 @@
-//! Random bearer secrets, such as import keys and calendar tokens. Only their hash is stored.
+//! Random bearer secrets, such as import keys and calendar tokens.
 
 use aws_lc_rs::digest::{SHA256, digest};
 use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};

@@ -30,7 +30,7 @@ pub async fn delete_account(UserAccess(user, mut db): UserAccess) -> ApiResult<S
 
     sqlx::query!(
         "WITH own_members AS (
-             UPDATE members SET calendar_token_hash = NULL WHERE user_id = $1 RETURNING id
+             UPDATE members SET calendar_token = NULL WHERE user_id = $1 RETURNING id
          ), cleared_entries AS (
              UPDATE time_entries
              SET check_in_lat = NULL, check_in_lng = NULL, check_out_lat = NULL, check_out_lng = NULL

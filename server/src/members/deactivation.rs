@@ -17,7 +17,7 @@ pub async fn deactivate_member(
     member_id: Uuid,
 ) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE members SET active = false, calendar_token_hash = NULL WHERE id = $1",
+        "UPDATE members SET active = false, calendar_token = NULL WHERE id = $1",
         member_id
     )
     .execute(&mut *db)
