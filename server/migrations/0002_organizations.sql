@@ -44,6 +44,7 @@ CREATE TABLE members (
     CHECK (role = 'lead' OR location_ids IS NULL)
 );
 CREATE INDEX ON members (organization_id, lower(display_name), id);
+CREATE INDEX members_managers ON members (organization_id) WHERE role <> 'crew' AND active;
 
 CREATE VIEW member_contacts AS
 SELECT

@@ -5,7 +5,7 @@ use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 
 use crate::{
     auth, database::acquire_advisory_lock, error::ApiResult, messaging::outbox, notifications,
-    state::AppState,
+    shifts, state::AppState,
 };
 
 const EVERY_FIVE_MINUTES: &str = "0 */5 * * * *";
@@ -31,6 +31,14 @@ pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler, JobSchedu
 pub async fn run_jobs(state: &AppState) -> ApiResult<()> {
     let now = state.now();
     let results = [
+        run_job(state, "no-shows", async |db| {
+            shifts::jobs::mark_no_shows(db, now).await
+        })
+        .await,
+        run_job(state, "missing check-outs", async |db| {
+            shifts::jobs::flag_missing_checkouts(db, now).await
+        })
+        .await,
         run_job(state, "reminders", async |db| {
             notifications::create_reminders(db, now).await
         })

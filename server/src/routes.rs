@@ -38,6 +38,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::availability::create_router())
         .merge(crate::billing::create_router())
         .merge(crate::calendar::create_router())
+        .merge(crate::events::create_router())
         .merge(crate::health::create_router())
         .merge(crate::invites::create_router())
         .merge(crate::me::create_router())
@@ -48,6 +49,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::payroll::create_router())
         .merge(crate::reference_data::create_router())
         .merge(crate::reports::create_router())
+        .merge(crate::shifts::create_router())
         // Routes merged after this layer read their own body, with their own size limit.
         .layer(from_fn(buffer_body))
 }

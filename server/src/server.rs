@@ -6,12 +6,13 @@ use tokio::{
     signal::unix::{SignalKind, signal},
 };
 
-use crate::state::AppState;
+use crate::{events, state::AppState};
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(10);
 
 /// Serves `router` until `state.shutdown` is cancelled and the requests in flight have finished.
 pub async fn serve(listener: TcpListener, router: Router, state: AppState) -> io::Result<()> {
+    events::start_listener(&state).await;
     let listener = listener.tap_io(|stream| {
         if let Err(error) = stream.set_nodelay(true) {
             tracing::warn!(%error, "failed to set TCP_NODELAY");

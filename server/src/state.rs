@@ -7,6 +7,7 @@ use tokio_util::sync::CancellationToken;
 use crate::{
     auth::Keys,
     clock::Clock,
+    events::Broker,
     messaging::{Messenger, SendLimits},
 };
 
@@ -22,6 +23,7 @@ pub struct Dependencies {
 #[derive(Clone)]
 pub struct AppState {
     dependencies: Arc<Dependencies>,
+    pub broker: Arc<Broker>,
     /// Cancelled when the server starts to shut down. Streams and background tasks end on it.
     pub shutdown: CancellationToken,
 }
@@ -30,6 +32,7 @@ impl AppState {
     pub fn new(dependencies: Dependencies) -> Self {
         Self {
             dependencies: Arc::new(dependencies),
+            broker: Arc::default(),
             shutdown: CancellationToken::new(),
         }
     }

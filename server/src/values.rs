@@ -103,6 +103,7 @@ define_text!(
     LongText,
     0..=2000
 );
+define_text!(DeclineReason, 1..=300);
 define_text!(DeviceToken, 1..=512);
 
 define_number!(PageSize(i64) from "i64", Integer, 1..=500);

@@ -67,6 +67,12 @@ pub enum Event {
     },
 }
 
+impl Event {
+    pub fn to_payload(self) -> String {
+        json!(self).to_string()
+    }
+}
+
 /// Listeners receive the change when the transaction commits.
 pub async fn publish_change(db: &mut PgConnection, change: Change) -> sqlx::Result<()> {
     publish_events(db, [Event::Change(change)]).await
@@ -83,10 +89,7 @@ pub async fn publish_events(
     db: &mut PgConnection,
     events: impl IntoIterator<Item = Event>,
 ) -> sqlx::Result<()> {
-    let payloads: Vec<String> = events
-        .into_iter()
-        .map(|event| json!(event).to_string())
-        .collect();
+    let payloads: Vec<String> = events.into_iter().map(Event::to_payload).collect();
     sqlx::query!(
         "SELECT FROM unnest($2::text[]) AS payload, pg_notify($1, payload)",
         CHANNEL,

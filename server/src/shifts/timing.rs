@@ -1,15 +1,22 @@
 //! The time thresholds that decide a shift's status.
 
+use std::ops::RangeInclusive;
+
 use jiff::{SignedDuration, Timestamp};
 
-use crate::enums::ShiftStatus;
+use crate::enums::{FlagKind, ShiftStatus};
 
+const CHECK_IN_OPENS_BEFORE: SignedDuration = SignedDuration::from_mins(30);
 /// A check-in exactly this long after the start is still on time.
 pub const LATE_AFTER: SignedDuration = SignedDuration::from_mins(10);
 const NO_SHOW_AFTER: SignedDuration = SignedDuration::from_mins(30);
 const MISSING_CHECKOUT_AFTER: SignedDuration = SignedDuration::from_hours(4);
 /// The bound of the `shifts_duration` constraint.
 pub const MAX_SHIFT_DURATION: SignedDuration = SignedDuration::from_hours(15 * 24);
+
+pub fn get_check_in_window(starts_at: Timestamp, ends_at: Timestamp) -> RangeInclusive<Timestamp> {
+    starts_at - CHECK_IN_OPENS_BEFORE..=ends_at
+}
 
 pub fn is_late(starts_at: Timestamp, check_in_at: Timestamp) -> bool {
     check_in_at > starts_at + LATE_AFTER
@@ -36,6 +43,20 @@ pub fn get_current_status(
     } else {
         stored_status
     }
+}
+
+/// Returns the flags to report, which do not wait for the missing-checkout job.
+pub fn get_current_flags(
+    mut stored_flags: Vec<FlagKind>,
+    ends_at: Timestamp,
+    check_out_at: Option<Timestamp>,
+    now: Timestamp,
+) -> Vec<FlagKind> {
+    let is_overdue = check_out_at.is_none() && ends_at <= get_missing_checkout_cutoff(now);
+    if is_overdue && !stored_flags.contains(&FlagKind::MissingCheckout) {
+        stored_flags.push(FlagKind::MissingCheckout);
+    }
+    stored_flags
 }
 
 /// Returns the status to store for a shift with an entry. A cancelled shift stays cancelled.
