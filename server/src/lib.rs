@@ -1,11 +1,13 @@
 //! Crewpin's HTTP API. An entry point builds an [`state::AppState`] and calls [`server::serve`].
 
 pub mod access;
+pub mod assignments;
 pub mod attention;
 pub mod audit;
 pub mod auth;
 pub mod availability;
 pub mod billing;
+pub mod bookings;
 pub mod calendar;
 pub mod clock;
 pub mod config;
@@ -18,6 +20,7 @@ pub mod health;
 pub mod http;
 pub mod invites;
 pub mod jobs;
+pub mod locations;
 pub mod me;
 pub mod members;
 pub mod messaging;

@@ -33,14 +33,17 @@ struct ApiDocument;
 
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .merge(crate::assignments::create_router())
         .merge(crate::attention::create_router())
         .merge(crate::auth::create_router())
         .merge(crate::availability::create_router())
         .merge(crate::billing::create_router())
+        .merge(crate::bookings::create_router())
         .merge(crate::calendar::create_router())
         .merge(crate::events::create_router())
         .merge(crate::health::create_router())
         .merge(crate::invites::create_router())
+        .merge(crate::locations::create_router())
         .merge(crate::me::create_router())
         .merge(crate::members::create_router())
         .merge(crate::notifications::create_router())

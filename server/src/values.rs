@@ -110,6 +110,7 @@ define_number!(PageSize(i64) from "i64", Integer, 1..=500);
 define_number!(PriceMinor(i64) from "i64", Integer, 0..=100_000_000_000_i64);
 define_number!(HourlyRateMinor(i64) from "i64", Integer, 0..=1_000_000_000);
 define_number!(CrewCount(i32) from "i32", Integer, 0..=100);
+define_number!(ContractedMinutes(i32) from "i32", Integer, 0..=21600);
 define_number!(RadiusM(i32) from "i32", Integer, 50..=1000);
 define_number!(Latitude(f64) from "f64", Number, -90.0..=90.0);
 define_number!(Longitude(f64) from "f64", Number, -180.0..=180.0);
