@@ -56,3 +56,36 @@ CREATE INDEX ON time_entries (edited_by) WHERE edited_by IS NOT NULL;
 CREATE INDEX time_entries_open ON time_entries (organization_id, member_id) WHERE check_out_at IS NULL;
 CREATE INDEX time_entries_unapproved ON time_entries (organization_id, accounting_date)
     WHERE check_out_at IS NOT NULL AND NOT approved;
+
+-- The rows of a timesheet: each entry by its accounting date, and each shift without one by its
+-- start. A NULL location_ids or target_member_id does not filter. The planner inlines the body.
+CREATE FUNCTION list_timesheet_rows(
+    target_organization_id uuid, location_ids uuid[], target_member_id uuid,
+    from_date date, to_date date, starts_from timestamptz, starts_before timestamptz,
+    no_show_cutoff timestamptz, missing_checkout_cutoff timestamptz
+) RETURNS TABLE (
+    shift_id uuid, booking_id uuid, member_id uuid, starts_at timestamptz,
+    contracted_minutes integer, actual_minutes integer, pay_minor bigint, accounting_date date,
+    is_flagged boolean, is_unapproved boolean
+) LANGUAGE sql STABLE AS $$
+    SELECT shifts.id, shifts.booking_id, shifts.member_id, shifts.starts_at,
+           shifts.contracted_minutes, entry.actual_minutes, entry.pay_minor, entry.accounting_date,
+           entry.flags <> '{}' OR (entry.check_out_at IS NULL AND shifts.ends_at <= missing_checkout_cutoff),
+           entry.check_out_at IS NOT NULL AND NOT entry.approved
+    FROM time_entries AS entry
+    JOIN shifts ON shifts.id = entry.shift_id
+    WHERE entry.organization_id = target_organization_id
+      AND entry.accounting_date BETWEEN from_date AND to_date
+      AND (location_ids IS NULL OR shifts.location_id = ANY(location_ids))
+      AND (target_member_id IS NULL OR entry.member_id = target_member_id)
+    UNION ALL
+    SELECT shifts.id, shifts.booking_id, shifts.member_id, shifts.starts_at,
+           shifts.contracted_minutes, NULL, NULL, NULL, shifts.starts_at <= no_show_cutoff, false
+    FROM shifts
+    WHERE shifts.organization_id = target_organization_id
+      AND shifts.starts_at >= starts_from AND shifts.starts_at < starts_before
+      -- Only these statuses have no entry.
+      AND shifts.status IN ('scheduled', 'no_show')
+      AND (location_ids IS NULL OR shifts.location_id = ANY(location_ids))
+      AND (target_member_id IS NULL OR shifts.member_id = target_member_id)
+$$;

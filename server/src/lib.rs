@@ -38,4 +38,5 @@ pub mod shifts;
 pub mod state;
 pub mod time_entries;
 pub mod time_zones;
+pub mod timesheets;
 pub mod values;
