@@ -1,0 +1,88 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Page, Schema, Topic } from '@/data';
+import {
+  createShift,
+  excuseNoShow,
+  fetchCrewOptions,
+  fetchStandaloneShifts,
+  removeShift,
+  updateShift,
+  type ShiftSlot,
+} from '@/data/services/assignments';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+
+type Shift = Schema<'Shift'>;
+
+const AFFECTED_TOPICS: readonly Topic[] = [
+  'attention',
+  'bookings',
+  'members',
+  'reports',
+  'shifts',
+  'staffing',
+  'timesheets',
+];
+
+/** Every active member, with their availability for `slot`. Idle while `slot` is undefined. */
+export function useCrewOptions(
+  slot: ShiftSlot | undefined,
+): UseQueryResult<Schema<'CrewOption'>[]> {
+  return useQuery({
+    meta: { persist: false },
+    queryFn: slot ? ({ signal }) => fetchCrewOptions(slot, signal) : skipToken,
+    queryKey: ['shifts', 'crew-options', slot],
+  });
+}
+
+/** The upcoming shifts that have no booking. */
+export function useStandaloneShifts(): PagedQuery<Page<Shift>> {
+  return usePagedQuery({
+    fetchPage: fetchStandaloneShifts,
+    queryKey: ['shifts', 'standalone'],
+  });
+}
+
+export function useCreateShift(): UseMutationResult<
+  Shift,
+  Error,
+  Schema<'NewShift'>
+> {
+  return useMutation({
+    meta: { invalidates: AFFECTED_TOPICS },
+    mutationFn: createShift,
+  });
+}
+
+export function useUpdateShift(
+  id: string,
+): UseMutationResult<Shift, Error, Schema<'ShiftUpdate'>> {
+  return useMutation({
+    meta: { invalidates: AFFECTED_TOPICS },
+    mutationFn: (changes) => updateShift(id, changes),
+  });
+}
+
+export function useRemoveShift(): UseMutationResult<Shift, Error, string> {
+  return useMutation({
+    meta: { invalidates: AFFECTED_TOPICS },
+    mutationFn: removeShift,
+  });
+}
+
+export function useExcuseNoShow(): UseMutationResult<
+  Shift,
+  Error,
+  { note?: string; shiftId: string }
+> {
+  return useMutation({
+    meta: { invalidates: AFFECTED_TOPICS },
+    mutationFn: ({ note, shiftId }) => excuseNoShow(shiftId, note),
+  });
+}

@@ -1,0 +1,98 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Page, QueryParameters, Schema, Topic } from '@/data';
+import {
+  createBooking,
+  fetchBooking,
+  fetchBookings,
+  fetchBookingSummary,
+  updateBooking,
+} from '@/data/services/bookings';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
+
+type Booking = Schema<'Booking'>;
+
+export type BookingFilter = NonNullable<
+  QueryParameters<'get', '/bookings'>['filter']
+>;
+
+const PAGE_SIZE = 30;
+
+const AFFECTED_TOPICS: readonly Topic[] = [
+  'attention',
+  'bookings',
+  'locations',
+  'organization',
+  'reports',
+  'shifts',
+  'staffing',
+  'timesheets',
+];
+
+function getBookingKey(id: string | undefined): unknown[] {
+  return ['bookings', 'detail', id];
+}
+
+export function useBookings(
+  filter: BookingFilter,
+  search: string,
+): PagedQuery<Page<Booking>> {
+  return usePagedQuery({
+    fetchPage: (cursor, signal) =>
+      fetchBookings(
+        { cursor, filter, limit: PAGE_SIZE, search: search || undefined },
+        signal,
+      ),
+    keepPreviousData: search !== '',
+    queryKey: ['bookings', 'list', filter, search],
+  });
+}
+
+export function useBookingSummary(): UseQueryResult<Schema<'BookingSummary'>> {
+  return useQuery({
+    queryFn: ({ signal }) => fetchBookingSummary(signal),
+    queryKey: ['bookings', 'summary'],
+  });
+}
+
+/** Idle while `id` is undefined. */
+export function useBooking(id: string | undefined): UseQueryResult<Booking> {
+  return useQuery({
+    queryFn:
+      id === undefined ? skipToken : ({ signal }) => fetchBooking(id, signal),
+    queryKey: getBookingKey(id),
+  });
+}
+
+export function useCreateBooking(): UseMutationResult<
+  Booking,
+  Error,
+  Schema<'NewBooking'>
+> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { invalidates: AFFECTED_TOPICS },
+    mutationFn: createBooking,
+    onSuccess: (booking) =>
+      queryClient.setQueryData(getBookingKey(booking.id), booking),
+  });
+}
+
+export function useUpdateBooking(
+  id: string,
+): UseMutationResult<Booking, Error, Schema<'BookingUpdate'>> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { invalidates: AFFECTED_TOPICS },
+    mutationFn: (changes) => updateBooking(id, changes),
+    onSuccess: (booking) =>
+      queryClient.setQueryData(getBookingKey(id), booking),
+  });
+}

@@ -1,0 +1,99 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Schema } from '@/data';
+import {
+  createLocation,
+  deleteLocation,
+  fetchLocation,
+  fetchLocations,
+  updateLocation,
+} from '@/data/services/locations';
+
+type Location = Schema<'Location'>;
+
+const LIST_KEY = ['locations', 'list'];
+
+function getLocationKey(id: string | undefined): unknown[] {
+  return ['locations', 'detail', id];
+}
+
+/** Every location in the member's scope, by name. */
+export function useLocations(): UseQueryResult<Location[]> {
+  return useQuery({
+    queryFn: ({ signal }) => fetchLocations(signal),
+    queryKey: LIST_KEY,
+  });
+}
+
+/** Idle while `id` is undefined. */
+export function useLocation(id: string | undefined): UseQueryResult<Location> {
+  return useQuery({
+    queryFn:
+      id === undefined ? skipToken : ({ signal }) => fetchLocation(id, signal),
+    queryKey: getLocationKey(id),
+  });
+}
+
+export function useCreateLocation(): UseMutationResult<
+  Location,
+  Error,
+  Schema<'NewLocation'>
+> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { invalidates: ['attention', 'locations', 'organization'] },
+    mutationFn: createLocation,
+    // A form that selects the new location needs it before the list has been refetched.
+    onSuccess: (location) =>
+      queryClient.setQueryData<Location[]>(
+        LIST_KEY,
+        (locations) =>
+          locations && [
+            ...locations.filter(({ id }) => id !== location.id),
+            location,
+          ],
+      ),
+  });
+}
+
+export function useUpdateLocation(
+  id: string,
+): UseMutationResult<Location, Error, Schema<'LocationUpdate'>> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: {
+      invalidates: [
+        'attention',
+        'bookings',
+        'locations',
+        'reports',
+        'shifts',
+        'staffing',
+        'timesheets',
+      ],
+    },
+    mutationFn: (changes) => updateLocation(id, changes),
+    onSuccess: (location) =>
+      queryClient.setQueryData(getLocationKey(id), location),
+  });
+}
+
+export function useDeleteLocation(): UseMutationResult<
+  Location,
+  Error,
+  string
+> {
+  return useMutation({
+    meta: {
+      invalidates: ['attention', 'locations', 'members', 'organization'],
+    },
+    mutationFn: deleteLocation,
+  });
+}
