@@ -2,7 +2,15 @@
 
 #![expect(clippy::unwrap_used, reason = "a failed unwrap fails the test")]
 
+mod account;
+mod attention;
 mod auth;
 mod availability;
+mod calendar;
+mod invites;
+mod members;
+mod messaging;
+mod notifications;
 mod openapi;
+mod organizations;
 mod support;

@@ -52,7 +52,14 @@ impl TestApp {
 
     /// Starts another instance with the same database, clock and message log.
     pub async fn start_second_instance(&self) -> Self {
-        Self::start_instance(self.database.clone(), self.fakes.clone(), |_| {}).await
+        self.start_second_instance_with(|_| {}).await
+    }
+
+    pub async fn start_second_instance_with(
+        &self,
+        configure: impl FnOnce(&mut Dependencies),
+    ) -> Self {
+        Self::start_instance(self.database.clone(), self.fakes.clone(), configure).await
     }
 
     async fn start_instance(

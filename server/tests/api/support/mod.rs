@@ -4,8 +4,10 @@ mod app;
 mod client;
 mod company;
 mod database;
+mod smtp;
 
 pub use app::*;
 pub use client::*;
 pub use company::*;
 pub use database::*;
+pub use smtp::*;
