@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
 import { CodeEntryScreen, SignInScreen } from '@/screens/Auth';
+import { CalendarFeedScreen } from '@/screens/CalendarFeed';
+import { InboxScreen } from '@/screens/Inbox';
 import { MoreScreen } from '@/screens/More';
 import {
   AcceptInviteScreen,
@@ -45,4 +47,6 @@ export const screenComponents: ScreenComponents = {
   // Staffing
 
   // Notifications
+  CalendarFeed: CalendarFeedScreen,
+  Inbox: InboxScreen,
 };

@@ -1,3 +1,4 @@
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Gauge from 'lucide-react-native/icons/gauge';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -77,6 +78,12 @@ export function SettingsScreen({
       <SectionHeader title="Preferences" variant="overline" />
       <ListCard>
         <NotificationsRow />
+        <ListRow
+          icon={CalendarSync}
+          onPress={() => navigation.navigate('CalendarFeed')}
+          subtitle="Your shifts, in your calendar"
+          title="Calendar sync"
+        />
         <ThemeRow />
       </ListCard>
 

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+
+import { IconButton } from '@/components';
+import { useUnreadCount } from '@/hooks/notifications';
+
+export function InboxButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      badgeCount={useUnreadCount()}
+      icon={Bell}
+      label="Notifications"
+      onPress={() => navigation.navigate('Inbox')}
+    />
+  );
+}
