@@ -22,7 +22,7 @@ function computeLuminance(color: string, backdrop = color) {
     return (
       sum +
       weight *
-        (value <= 0.040_45 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4)
+        (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4)
     );
   }, 0);
 }

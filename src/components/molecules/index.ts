@@ -1,6 +1,7 @@
 export * from './AvatarStack';
 export * from './ChoiceChip';
 export * from './ChoiceRow';
+export * from './CodeInput';
 export * from './DetailRow';
 export * from './EmptyState';
 export * from './ErrorState';
@@ -19,4 +20,3 @@ export * from './Stat';
 export * from './StatTile';
 export * from './Stepper';
 export * from './SwitchRow';
-export * from './CodeInput';

@@ -4,7 +4,7 @@ export * from './DateRangeSheet';
 export * from './DateTimeInput';
 export * from './DiscardGuard';
 export * from './FormFields';
+export * from './FormSheet';
 export * from './OptionPicker';
 export * from './QueryContent';
 export * from './Toast';
-export * from './FormSheet';

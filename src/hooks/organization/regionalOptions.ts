@@ -39,7 +39,7 @@ function buildRegionalOptions({
     timeZones: sortByLabel(
       timeZones.map(({ name, offsetMinutes }) => ({
         description: joinDetails(
-          name.includes('/') && name.split('/')[0],
+          name.includes('/') && name.split('/', 1)[0],
           FixedOffsetZone.instance(offsetMinutes).name,
         ),
         label: formatTimeZone(name),

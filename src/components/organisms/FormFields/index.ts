@@ -1,4 +1,4 @@
 export * from './DateTimeFields';
+export * from './IdentifierField';
 export * from './SelectField';
 export * from './TextField';
-export * from './IdentifierField';
