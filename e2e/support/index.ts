@@ -3,6 +3,8 @@ export { expect } from '@playwright/test';
 export * from './app';
 export * from './builders';
 export * from './captureScreen';
+export * from './controls';
 export { test } from './fixtures';
 export * from './network';
+export * from './signInFlow';
 export * from './users';

@@ -31,7 +31,7 @@ export function QueryContent<TData>({
   query,
   skeleton,
 }: Props<TData>): ReactElement {
-  if (query.data === undefined) {
+  if (query.data === undefined || isNotFound(query.error)) {
     return (
       <QueryPlaceholder
         errorMessage={errorMessage}
@@ -57,7 +57,7 @@ export function QueryPlaceholder({
 }: Omit<Props<unknown>, 'children'>): ReactElement {
   const isOnline = useIsOnline();
 
-  if (query.error && 'status' in query.error && query.error.status === 404) {
+  if (isNotFound(query.error)) {
     return (
       <EmptyState
         icon={SearchX}
@@ -92,6 +92,10 @@ export function StaleDataBanner({
       updatedAtMs={query.dataUpdatedAt}
     />
   ) : null;
+}
+
+function isNotFound(error: Error | null): boolean {
+  return error !== null && 'status' in error && error.status === 404;
 }
 
 function subscribeToConnectivity(onChange: () => void): () => void {
