@@ -2,6 +2,11 @@ import type { ComponentType } from 'react';
 
 import { CodeEntryScreen, SignInScreen } from '@/screens/Auth';
 import { CalendarFeedScreen } from '@/screens/CalendarFeed';
+import {
+  CrewScreen,
+  InviteMemberScreen,
+  MemberDetailScreen,
+} from '@/screens/Crew';
 import { InboxScreen } from '@/screens/Inbox';
 import { MoreScreen } from '@/screens/More';
 import {
@@ -24,6 +29,9 @@ export type ScreenComponents = {
 /** The component of each route. routes.ts decides where a route appears. */
 export const screenComponents: ScreenComponents = {
   // Account and team
+  Crew: CrewScreen,
+  InviteMember: InviteMemberScreen,
+  MemberDetail: MemberDetailScreen,
   AcceptInvite: AcceptInviteScreen,
   CodeEntry: CodeEntryScreen,
   CreateOrganization: CreateOrganizationScreen,

@@ -1,0 +1,110 @@
+import Check from 'lucide-react-native/icons/check';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import Send from 'lucide-react-native/icons/send';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+
+import {
+  AppText,
+  Avatar,
+  Button,
+  Card,
+  Column,
+  IconTextRow,
+  Row,
+  showToast,
+  StatusChip,
+} from '@/components';
+import type { Schema } from '@/data';
+import { useMembership } from '@/hooks/session';
+import { usePlatformServices } from '@/platform';
+import { formatIdentifier } from '@/utils';
+
+interface Props {
+  member: Schema<'Member'>;
+}
+
+export function MemberSummary({ member }: Props): ReactElement {
+  const { links } = usePlatformServices();
+  const isSelf = useMembership().memberId === member.id;
+  const { displayName, email, phone } = member;
+
+  return (
+    <Card>
+      <Row gap="lg">
+        <Avatar name={displayName} size="large" />
+        <Column align="flex-start" fill gap="sm">
+          <AppText role="heading" variant="section">
+            {displayName}
+          </AppText>
+          <MemberStatusChip member={member} />
+        </Column>
+      </Row>
+      {email ? (
+        <IconTextRow icon={Mail} numberOfLines={2} text={email} />
+      ) : null}
+      {phone ? (
+        <IconTextRow icon={Phone} text={formatIdentifier(phone)} />
+      ) : null}
+      {!isSelf && (email ?? phone) ? (
+        <Row>
+          {phone ? (
+            <Button
+              fill
+              icon={Phone}
+              label="Call"
+              onPress={() =>
+                reportUnopened(
+                  links.dialNumber(phone),
+                  'This device can’t place calls.',
+                )
+              }
+              size="compact"
+              variant="secondary"
+            />
+          ) : null}
+          {email ? (
+            <Button
+              fill
+              icon={Mail}
+              label="E-mail"
+              onPress={() =>
+                reportUnopened(
+                  links.openUrl(buildMailUrl(email)),
+                  'No mail app is set up on this device.',
+                )
+              }
+              size="compact"
+              variant="secondary"
+            />
+          ) : null}
+        </Row>
+      ) : null}
+    </Card>
+  );
+}
+
+function MemberStatusChip({ member }: Props): ReactElement {
+  if (!member.active) {
+    return <StatusChip icon={UserX} label="Deactivated" tone="muted" />;
+  }
+  return member.invitePending ? (
+    <StatusChip icon={Send} label="Invited" tone="accent" />
+  ) : (
+    <StatusChip icon={Check} label="Active" tone="positive" />
+  );
+}
+
+function buildMailUrl(email: string): string {
+  return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
+}
+
+async function reportUnopened(
+  isOpened: Promise<boolean>,
+  message: string,
+): Promise<void> {
+  if (!(await isOpened)) {
+    showToast(message, 'caution');
+  }
+}

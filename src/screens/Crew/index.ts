@@ -1,0 +1,3 @@
+export * from './CrewScreen';
+export * from './InviteMemberScreen';
+export * from './MemberDetailScreen';
