@@ -1,6 +1,7 @@
 //! Each member's hours and pay in a pay period.
 
 mod entries;
+mod exports;
 mod ledger;
 mod overtime;
 
@@ -27,6 +28,8 @@ pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(get_payroll))
         .routes(routes!(entries::list_payroll_entries))
+        .routes(routes!(exports::export_payroll))
+        .routes(routes!(exports::export_gusto_hours))
 }
 
 #[derive(Serialize, ToSchema)]

@@ -13,4 +13,5 @@ mod messaging;
 mod notifications;
 mod openapi;
 mod organizations;
+mod payroll;
 mod support;

@@ -118,10 +118,21 @@ async fn insert_import_runs(writer: &mut Writer<'_>) -> anyhow::Result<()> {
 /// Locks the first five biweekly periods, which leaves the last three to four weeks open.
 async fn lock_old_pay_periods(writer: &mut Writer<'_>) -> anyhow::Result<()> {
     for start_date in get_first_date(writer.today)?.series(2.weeks()).take(5) {
-        sqlx::query("INSERT INTO pay_periods (id, organization_id, start_date, end_date, locked) VALUES ($1, $2, $3, $3 + 13, true)")
+        sqlx::query(
+            "WITH period AS (
+                 INSERT INTO pay_periods
+                     (id, organization_id, start_date, end_date, locked, overtime_threshold_minutes, workweek_start_day)
+                 VALUES ($1, $2, $3, $3 + 13, true, 2400, 1)
+             )
+             INSERT INTO audit_log (organization_id, actor_member_id, action, subject_id, after, created_at)
+             SELECT $2, $4, 'period_locked', $1, jsonb_build_object('payMinor', coalesce(sum(pay_minor), 0)), $5
+             FROM time_entries WHERE organization_id = $2 AND accounting_date BETWEEN $3 AND $3 + 13",
+        )
             .bind(Uuid::now_v7())
             .bind(ORGANIZATION_ID)
             .bind(start_date.to_sqlx())
+            .bind(get_member_id(OWNER_INDEX))
+            .bind(writer.time_zone.to_timestamp((start_date + 2.weeks()).at(9, 40, 0, 0))?.to_sqlx())
             .execute(&mut *writer.db)
             .await?;
     }

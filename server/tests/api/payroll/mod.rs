@@ -1,0 +1,11 @@
+//! Pay periods, payroll and reports.
+
+mod agreement;
+mod exports;
+mod fixture;
+mod lock_races;
+mod locks;
+mod overtime;
+mod pay;
+mod periods;
+mod reports;
