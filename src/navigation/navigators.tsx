@@ -3,6 +3,7 @@ import type { ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { LiveUpdatesProvider } from '@/hooks/live';
 import { useMembership } from '@/hooks/session';
 
 import {
@@ -67,12 +68,15 @@ function TabNavigator(): ReactElement {
 export function MemberNavigator(): ReactElement {
   const { role } = useMembership();
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen component={TabNavigator} name="Tabs" />
-      {/* A change of role closes the screens that the former role had open. */}
-      <Stack.Group navigationKey={role}>
-        {renderStackScreens(getStackNames(role))}
-      </Stack.Group>
-    </Stack.Navigator>
+    <LiveUpdatesProvider>
+      {' '}
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen component={TabNavigator} name="Tabs" />
+        {/* A change of role closes the screens that the former role had open. */}
+        <Stack.Group navigationKey={role}>
+          {renderStackScreens(getStackNames(role))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </LiveUpdatesProvider>
   );
 }

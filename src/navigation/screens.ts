@@ -1,12 +1,19 @@
 import type { ComponentType } from 'react';
 
 import { CodeEntryScreen, SignInScreen } from '@/screens/Auth';
+import { BoardScreen } from '@/screens/Board';
 import { CalendarFeedScreen } from '@/screens/CalendarFeed';
+import {
+  CheckInScreen,
+  CheckOutScreen,
+  OnShiftScreen,
+} from '@/screens/CheckIn';
 import {
   CrewScreen,
   InviteMemberScreen,
   MemberDetailScreen,
 } from '@/screens/Crew';
+import { HomeScreen } from '@/screens/Home';
 import { InboxScreen } from '@/screens/Inbox';
 import { MoreScreen } from '@/screens/More';
 import {
@@ -19,6 +26,7 @@ import {
   ProfileScreen,
   SettingsScreen,
 } from '@/screens/Settings';
+import { ShiftDetailScreen } from '@/screens/ShiftDetail';
 
 import type { ScreenName, ScreenProps } from './types';
 
@@ -43,6 +51,12 @@ export const screenComponents: ScreenComponents = {
   SignIn: SignInScreen,
 
   // Shifts
+  Board: BoardScreen,
+  CheckIn: CheckInScreen,
+  CheckOut: CheckOutScreen,
+  Home: HomeScreen,
+  OnShift: OnShiftScreen,
+  ShiftDetail: ShiftDetailScreen,
 
   // Bookings and locations
 

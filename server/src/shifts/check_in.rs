@@ -12,7 +12,7 @@ use super::{
     geofence::{Evaluation, Geofence, MAX_ACCURACY_M, Outcome, Position},
     load_shift,
     loader::lock_own_shift,
-    timing::{get_check_in_window, get_status_with_entry},
+    timing::get_status_with_entry,
 };
 use crate::{
     access::{Caller, TrialExemptAccess},
@@ -84,11 +84,10 @@ fn require_open_window(shift: &Shift, now: Timestamp) -> ApiResult<()> {
         let message = format!("shift {} is cancelled", shift.id);
         return Err(ApiError::new(ErrorCode::InvalidState, message));
     }
-    let window = get_check_in_window(shift.starts_at, shift.ends_at);
-    if window.contains(&now) {
+    let (opens_at, closes_at) = (shift.check_in_opens_at, shift.ends_at);
+    if (opens_at..=closes_at).contains(&now) {
         return Ok(());
     }
-    let (opens_at, closes_at) = window.into_inner();
     let message = format!("check-in is open from {opens_at} to {closes_at}, and the time is {now}");
     Err(ApiError::new(ErrorCode::OutsideCheckInWindow, message)
         .with_detail("opensAt", opens_at.to_string())

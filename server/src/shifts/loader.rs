@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::{
     model::{LeadContact, Shift, ShiftLocation, TimeEntry},
-    timing::{get_current_flags, get_current_status},
+    timing::{get_check_in_opening, get_current_flags, get_current_status},
 };
 use crate::{
     access::Caller,
@@ -116,6 +116,7 @@ impl ShiftRow {
             location_id: self.location_id,
             starts_at: self.starts_at.to_jiff(),
             ends_at: self.ends_at.to_jiff(),
+            check_in_opens_at: get_check_in_opening(self.starts_at.to_jiff()),
             contracted_minutes: self.contracted_minutes,
             status: get_current_status(self.status, self.starts_at.to_jiff(), now),
             confirmed_at: self.confirmed_at.map(Into::into),

@@ -20,6 +20,8 @@ pub struct Shift {
     pub location_id: Uuid,
     pub starts_at: Timestamp,
     pub ends_at: Timestamp,
+    /// Check-in is open from this instant until `endsAt`.
+    pub check_in_opens_at: Timestamp,
     pub contracted_minutes: i32,
     /// `no_show` from 30 minutes after the start, also before the job has run.
     pub status: ShiftStatus,

@@ -1,7 +1,5 @@
 //! The time thresholds that decide a shift's status.
 
-use std::ops::RangeInclusive;
-
 use jiff::{SignedDuration, Timestamp};
 
 use crate::enums::{FlagKind, ShiftStatus};
@@ -14,8 +12,8 @@ const MISSING_CHECKOUT_AFTER: SignedDuration = SignedDuration::from_hours(4);
 /// The bound of the `shifts_duration` constraint.
 pub const MAX_SHIFT_DURATION: SignedDuration = SignedDuration::from_hours(15 * 24);
 
-pub fn get_check_in_window(starts_at: Timestamp, ends_at: Timestamp) -> RangeInclusive<Timestamp> {
-    starts_at - CHECK_IN_OPENS_BEFORE..=ends_at
+pub fn get_check_in_opening(starts_at: Timestamp) -> Timestamp {
+    starts_at - CHECK_IN_OPENS_BEFORE
 }
 
 pub fn is_late(starts_at: Timestamp, check_in_at: Timestamp) -> bool {

@@ -1,0 +1,2 @@
+export { DEPENDENT_TOPICS } from './dependentTopics';
+export { LiveUpdatesProvider, useIsLive } from './LiveUpdatesProvider';

@@ -1,0 +1,2 @@
+export * from './AttendanceTiles';
+export * from './BoardScreen';

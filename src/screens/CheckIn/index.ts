@@ -1,0 +1,3 @@
+export * from './CheckInScreen';
+export * from './CheckOutScreen';
+export * from './OnShiftScreen';

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { DateTime } from 'luxon';
+import type { ReactElement, ReactNode } from 'react';
+
+import { EmptyState, ListCard, ListRow, NoticeBanner } from '@/components';
+import type { Schema } from '@/data';
+import { useMembership } from '@/hooks/session';
+import { useOpenTab } from '@/navigation/useOpenTab';
+import { getShiftTitle } from '@/screens/shared';
+import { formatDateTime } from '@/utils';
+
+import { LaterShifts } from './LaterShifts';
+import { organizeSchedule } from './organizeSchedule';
+import { RunningShiftCard } from './RunningShiftCard';
+import { UpcomingShiftCard } from './UpcomingShiftCard';
+
+interface Props {
+  now: DateTime;
+  shifts: readonly Schema<'Shift'>[];
+  /** A manager's sections, which go below their current shift and above their later ones. */
+  teamSections: ReactNode;
+}
+
+export function OwnSchedule({
+  now,
+  shifts,
+  teamSections,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const { forgottenShifts, laterShifts, nextShift, runningShift } =
+    organizeSchedule(shifts, now);
+
+  return (
+    <>
+      {forgottenShifts.map((shift) => (
+        <NoticeBanner
+          action={{
+            label: 'Enter the time you left',
+            onPress: () =>
+              navigation.navigate('CheckOut', { shiftId: shift.id }),
+          }}
+          key={shift.id}
+          message={`${getShiftTitle(shift)} (${formatDateTime(shift.startsAt, shift.location.timezone)}) can’t be paid until it has an end time.`}
+          title="You didn’t check out"
+          tone="caution"
+        />
+      ))}
+      {runningShift && <RunningShiftCard shift={runningShift} />}
+      {nextShift && (
+        <UpcomingShiftCard key={nextShift.id} now={now} shift={nextShift} />
+      )}
+      {teamSections}
+      {laterShifts.length > 0 && <LaterShifts now={now} shifts={laterShifts} />}
+      {!runningShift && !nextShift && <EmptySchedule />}
+    </>
+  );
+}
+
+function EmptySchedule(): ReactElement {
+  const openTab = useOpenTab();
+  const title = 'No shifts scheduled yet.';
+
+  return useMembership().role === 'crew' ? (
+    <EmptyState
+      action={{
+        label: 'Set your availability',
+        onPress: () => openTab('Availability'),
+      }}
+      icon={CalendarDays}
+      message="Shifts show up here when you’re assigned. Say when you can work, so that you get the right ones."
+      title={title}
+    />
+  ) : (
+    <ListCard>
+      <ListRow
+        icon={CalendarDays}
+        subtitle="Shifts that you work yourself show up here."
+        title={title}
+      />
+    </ListCard>
+  );
+}

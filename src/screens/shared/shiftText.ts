@@ -1,0 +1,16 @@
+import type { Schema } from '@/data';
+
+export function getShiftTitle({
+  clientName,
+  location,
+}: Schema<'Shift'>): string {
+  return clientName ?? location.name;
+}
+
+/** Formats "Harbor Loft, 18 Pier Street". */
+export function formatVenue({
+  address,
+  name,
+}: Schema<'ShiftLocation'>): string {
+  return address ? `${name}, ${address}` : name;
+}
