@@ -15,3 +15,4 @@ mod openapi;
 mod organizations;
 mod payroll;
 mod support;
+mod timesheets;

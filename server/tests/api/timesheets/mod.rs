@@ -1,0 +1,10 @@
+mod approval;
+mod edits;
+mod export;
+mod hours;
+mod list;
+mod locks;
+mod manual_entries;
+mod pay;
+mod reliability;
+mod scenario;
