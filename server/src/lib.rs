@@ -35,6 +35,7 @@ pub mod routes;
 pub mod secrets;
 pub mod server;
 pub mod shifts;
+pub mod staffing;
 pub mod state;
 pub mod time_entries;
 pub mod time_zones;

@@ -53,6 +53,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::reference_data::create_router())
         .merge(crate::reports::create_router())
         .merge(crate::shifts::create_router())
+        .merge(crate::staffing::create_router())
         .merge(crate::time_entries::create_router())
         .merge(crate::timesheets::create_router())
         // Routes merged after this layer read their own body, with their own size limit.

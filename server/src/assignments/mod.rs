@@ -11,6 +11,7 @@ mod standalone;
 
 pub use booking_changes::{BookingChange, apply_booking_changes};
 pub use creation::{Assignment, create_shifts};
+pub use slots::{Slot, SlotRequest, is_valid_duration, load_booking_slots, resolve_slot};
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;

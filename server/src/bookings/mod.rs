@@ -5,7 +5,7 @@ mod model;
 
 use jiff::SignedDuration;
 use jiff_sqlx::ToSqlx;
-pub use model::{Booking, load_booking};
+pub use model::{Booking, load_booking, load_bookings};
 use serde::Deserialize;
 use sqlx::Connection;
 use utoipa::ToSchema;

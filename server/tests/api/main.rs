@@ -14,5 +14,6 @@ mod notifications;
 mod openapi;
 mod organizations;
 mod payroll;
+mod staffing;
 mod support;
 mod timesheets;
