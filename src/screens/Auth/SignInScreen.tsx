@@ -24,9 +24,7 @@ export function SignInScreen({
         />
       </Card>
       <AppText align="center" tone="muted" variant="caption">
-        {
-          'New here? The same code creates your account.\nBusinesses start with 30 days free.'
-        }
+        New here? The same code creates your account.
       </AppText>
     </AuthScreen>
   );

@@ -27,19 +27,19 @@ const OWNER_LINKS = [
   {
     icon: MapPin,
     route: 'Locations',
-    subtitle: 'Venues and their check-in radius',
+    subtitle: 'Venue pins and radius',
     title: 'Locations',
   },
   {
     icon: WandSparkles,
     route: 'AutoStaff',
-    subtitle: 'Crew proposals for next month',
+    subtitle: 'Fill next month’s seats',
     title: 'Auto-staff',
   },
   {
     icon: Banknote,
     route: 'Payroll',
-    subtitle: 'Hours and pay for each period',
+    subtitle: 'Hours and pay by period',
     title: 'Payroll',
   },
   {
@@ -66,7 +66,7 @@ const PERSONAL_LINKS = [
   {
     icon: Settings,
     route: 'Settings',
-    subtitle: 'Profile, organization and sign out',
+    subtitle: 'Profile and preferences',
     title: 'Settings',
   },
 ] as const;

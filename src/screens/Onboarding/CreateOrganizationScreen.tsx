@@ -10,6 +10,7 @@ import {
   FormSkeleton,
   ListCard,
   ListRow,
+  Logo,
   QueryContent,
   SelectField,
   StackScreen,
@@ -76,6 +77,7 @@ export function CreateOrganizationScreen({
 
   return (
     <StackScreen
+      actions={!existingMembership && <Logo size="small" />}
       footer={
         <>
           <ErrorNotice error={createOrganization.error} />

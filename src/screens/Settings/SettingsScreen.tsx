@@ -61,7 +61,7 @@ export function SettingsScreen({
           <ListRow
             icon={SlidersHorizontal}
             onPress={() => navigation.navigate('OrganizationSettings')}
-            subtitle="Name, time zone and setup time"
+            subtitle="Time zone and setup time"
             title="Organization settings"
           />
         )}
@@ -69,7 +69,7 @@ export function SettingsScreen({
           <ListRow
             icon={KeyRound}
             onPress={() => navigation.navigate('ImportSettings')}
-            subtitle="Connect your booking software"
+            subtitle="For your booking software"
             title="Booking import key"
           />
         )}

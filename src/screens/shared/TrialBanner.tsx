@@ -33,7 +33,7 @@ export function TrialBanner(): null | ReactElement {
         <NoticeBanner
           action={action}
           icon={Lock}
-          message="Crewpin is read-only for you until you upgrade. Crew can still check in."
+          message="You have read-only access until you upgrade. Your crew can still check in."
           title="Your trial has ended"
           tone="caution"
         />
@@ -41,7 +41,7 @@ export function TrialBanner(): null | ReactElement {
         <NoticeBanner
           action={action}
           icon={Hourglass}
-          message="Upgrade to keep making changes after that."
+          message="Upgrade to keep making changes."
           title={`Your trial ends in ${formatCount(billing.trialDaysLeft, 'day')}`}
         />
       )}

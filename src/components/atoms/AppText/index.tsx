@@ -51,7 +51,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,10 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radius, sizes, spacing } from '@/assets/theme';
 import { AppText, Button, Icon, Row } from '@/components/atoms';
-import { formatDate, formatTime } from '@/utils';
+import { formatDate, formatTime, toIsoInstant } from '@/utils';
 
 type Props = {
   /** False when the phone is online and the refresh failed. */
@@ -19,12 +20,7 @@ export function OfflineBanner({
   updatedAtMs,
 }: Props): ReactElement {
   const styles = useStyles();
-  const updatedAt = new Date(updatedAtMs).toISOString();
-  const isFromToday =
-    new Date(updatedAtMs).toDateString() === new Date().toDateString();
-  const lastUpdated = isFromToday
-    ? formatTime(updatedAt)
-    : `${formatDate(updatedAt, undefined, 'short')}, ${formatTime(updatedAt)}`;
+  const lastUpdated = formatUpdateTime(updatedAtMs);
 
   return (
     <Row gap="sm" role="status" style={styles.banner}>
@@ -41,6 +37,16 @@ export function OfflineBanner({
       {!offline && <Button label="Retry" onPress={onRetry} variant="link" />}
     </Row>
   );
+}
+
+/** `updatedAtMs` is by the phone's clock, and every displayed time is by the server's, which Luxon follows. */
+function formatUpdateTime(updatedAtMs: number): string {
+  const now = DateTime.now();
+  const updatedAt = now.minus(Date.now() - updatedAtMs);
+  const instant = toIsoInstant(updatedAt);
+  return updatedAt.hasSame(now, 'day')
+    ? formatTime(instant)
+    : `${formatDate(instant, undefined, 'short')}, ${formatTime(instant)}`;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   dot: { borderRadius: radius.full, height: 8, width: 8 },
   stat: { alignSelf: 'flex-start', flex: 1, gap: 2 },
   // A figure may use most of the gap to its neighbor before it wraps.
-  value: { marginRight: -spacing.sm },
+  value: { marginRight: -spacing.sm, maxWidth: '120%' },
 });

@@ -125,7 +125,7 @@ function SheetPanel({
           <View style={styles.header}>
             <View style={styles.handle} />
             <Row>
-              <Column fill gap="none">
+              <Column fill gap="none" style={styles.titles}>
                 <AppText role="heading" variant="section">
                   {title}
                 </AppText>
@@ -187,4 +187,5 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
   },
   scrim: { backgroundColor: colors.scrim },
+  titles: { paddingVertical: spacing.xs },
 }));

@@ -39,13 +39,15 @@ export function ScreenFrame({
   const refreshControl = useRefreshControl(onRefresh);
   // The tab bar covers the bottom inset itself.
   const bottomInset = useIsInsideTabs() ? 0 : insets.bottom;
+  // Without a footer, content scrolls under the home bar and ends clear of it.
+  const contentInset = scroll && !footer ? bottomInset : 0;
 
   return (
     <View
       style={[
         styles.screen,
         {
-          paddingBottom: bottomInset,
+          paddingBottom: bottomInset - contentInset,
           paddingLeft: insets.left,
           paddingRight: insets.right,
           paddingTop: insets.top,
@@ -57,7 +59,10 @@ export function ScreenFrame({
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         {scroll ? (
           <ScrollView
-            contentContainerStyle={[styles.content, { gap: spacing[gap] }]}
+            contentContainerStyle={[
+              styles.content,
+              { gap: spacing[gap], paddingBottom: spacing.lg + contentInset },
+            ]}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
@@ -75,7 +80,6 @@ export function ScreenFrame({
 const useStyles = createThemedStyles((colors) => ({
   content: {
     flexGrow: 1,
-    paddingBottom: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
   fill: { flex: 1 },
