@@ -7,6 +7,7 @@ import { eventStreamService } from '@/platform/native/eventStream';
 
 import type { FakeDevice } from '../fakes/FakeDevice';
 import { createFakeServices } from '../fakes/services';
+import { findCurrentVenue } from './findVenue';
 import { PreviewMap } from './PreviewMap';
 import { PreviewPicker } from './PreviewPicker';
 
@@ -45,7 +46,7 @@ const filePicker: FilePickerService = {
 
 export function createPreviewServices(device: FakeDevice): PlatformServices {
   return {
-    ...createFakeServices(device, tabStorage),
+    ...createFakeServices(device, tabStorage, findCurrentVenue),
     dateTimePicker: { Picker: PreviewPicker, presentation: 'inline' },
     // The phone's adapter needs only XMLHttpRequest.
     eventStream: eventStreamService,
