@@ -108,6 +108,7 @@ function buildBundle(platform: Platform): string {
     '--minify=false',
     '--entry-file=index.js',
     `--platform=${platform}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, `assets-${platform}`)}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
@@ -146,6 +147,7 @@ function checkBytecode(platform: Platform, bundlePath: string): void {
   runCommand(hermesc, [
     '-emit-binary',
     '-O',
+    '-output-source-map',
     '-w',
     '-out',
     bytecodePath,

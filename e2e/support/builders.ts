@@ -70,42 +70,40 @@ export async function addMember(
 }
 
 /** Creates a location with a 100 m radius around VENUE. */
-export async function addLocation(owner: Member, fields: object = {}) {
-  const { data } = await owner.http.post<{ id: string; name: string }>(
-    '/locations',
-    {
+export function addLocation(
+  owner: Member,
+  fields: Partial<RequestBody<'post', '/locations'>> = {},
+) {
+  return owner.api.post('/locations', {
+    body: {
       address: '18 Pier Street',
       name: `Venue ${randomUUID().slice(0, 4)}`,
       radiusM: 100,
       ...VENUE,
       ...fields,
     },
-  );
-  return data;
+  });
 }
 
 /** Creates a four-hour booking that starts 10 minutes after START_TIME. */
-export async function addBooking(
+export function addBooking(
   owner: Member,
-  fields: { locationId: string } & Record<string, unknown>,
+  fields: Partial<RequestBody<'post', '/bookings'>> & { locationId: string },
 ) {
-  const { data } = await owner.http.post<{ id: string }>('/bookings', {
-    clientName: 'Alvarez wedding',
-    crewNeeded: 1,
-    endsAt: getTimeAfter(250),
-    priceMinor: 50_000,
-    startsAt: getTimeAfter(10),
-    ...fields,
+  return owner.api.post('/bookings', {
+    body: {
+      clientName: 'Alvarez wedding',
+      crewNeeded: 1,
+      endsAt: getTimeAfter(250),
+      priceMinor: 50_000,
+      startsAt: getTimeAfter(10),
+      ...fields,
+    },
   });
-  return data;
 }
 
-export async function addShift(
-  owner: Member,
-  body: { memberId: string } & Record<string, unknown>,
-) {
-  const { data } = await owner.http.post<{ id: string }>('/shifts', body);
-  return data;
+export function addShift(owner: Member, body: RequestBody<'post', '/shifts'>) {
+  return owner.api.post('/shifts', { body });
 }
 
 /** Creates an organization with one crew member, assigned to one booking. */
