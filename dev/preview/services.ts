@@ -15,8 +15,14 @@ import { PreviewPicker } from './PreviewPicker';
 const tabStorage: KeyValueStorage = {
   getAllKeys: () => Promise.resolve(Object.keys(sessionStorage)),
   getItem: (key) => Promise.resolve(sessionStorage.getItem(key)),
-  removeItem: (key) => Promise.resolve(sessionStorage.removeItem(key)),
-  setItem: (key, value) => Promise.resolve(sessionStorage.setItem(key, value)),
+  removeItem(key) {
+    sessionStorage.removeItem(key);
+    return Promise.resolve();
+  },
+  setItem(key, value) {
+    sessionStorage.setItem(key, value);
+    return Promise.resolve();
+  },
 };
 
 function chooseFile(): Promise<File | undefined> {

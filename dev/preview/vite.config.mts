@@ -51,7 +51,7 @@ export default defineConfig(({ command }) => ({
     outDir: path.join(projectRoot, 'build/preview'),
     reportCompressedSize: false,
     rolldownOptions: {
-      checks: { moduleLevelDirective: false, pluginTimings: false },
+      checks: { bundlerTimings: false, moduleLevelDirective: false },
       moduleTypes,
     },
   },

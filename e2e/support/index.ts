@@ -1,6 +1,5 @@
-export { expect } from '@playwright/test';
-
 export * from './app';
+
 export * from './builders';
 export * from './captureScreen';
 export * from './controls';
@@ -8,3 +7,4 @@ export { test } from './fixtures';
 export * from './network';
 export * from './signInFlow';
 export * from './users';
+export { expect } from '@playwright/test';

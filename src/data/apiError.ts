@@ -51,10 +51,10 @@ function isErrorBody(body: unknown): body is ApiErrorFields {
 }
 
 /** A failed download carries its JSON error as bytes. */
-async function decodeBody(body: unknown): Promise<unknown> {
+function decodeBody(body: unknown): Promise<unknown> {
   return body instanceof ArrayBuffer
     ? new Response(body).json().catch(() => undefined)
-    : body;
+    : Promise.resolve(body);
 }
 
 /** Converts an axios failure to an ApiError. A cancellation or any other error passes through. */

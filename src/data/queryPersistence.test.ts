@@ -32,10 +32,12 @@ function createClientWithShifts() {
 
 test('data is restored after its refetch failed', async () => {
   const queryClient = createClientWithShifts();
-  await queryClient.prefetchQuery({
-    queryFn: () => Promise.reject(new Error('offline')),
-    queryKey: ['shifts'],
-  });
+  await expect(
+    queryClient.query({
+      queryFn: () => Promise.reject(new Error('offline')),
+      queryKey: ['shifts'],
+    }),
+  ).rejects.toThrow('offline');
 
   const restoredClient = await saveAndRestore(queryClient);
 
@@ -63,7 +65,7 @@ test('a write after sign-out is dropped', async () => {
 
 test('a query with persist false is not saved', async () => {
   const queryClient = createQueryClient();
-  await queryClient.prefetchQuery({
+  await queryClient.query({
     meta: { persist: false },
     queryFn: () => 'secret',
     queryKey: ['imports'],

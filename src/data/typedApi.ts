@@ -24,7 +24,7 @@ export type TypedApi = { [M in Method]: Requester<M> } & {
   /** Resolves to the unparsed body of a GET request. */
   download: <P extends ApiPath<'get'>>(
     path: P,
-    ...options: OptionsArgument<UrlOptions<'get', P>>
+    ...options: OptionsArgument<RequestOptions<'get', P>>
   ) => Promise<ArrayBuffer>;
   /** Posts `bytes` as the request body. */
   upload: <P extends ApiPath<'post'>>(
