@@ -40,7 +40,9 @@ export function startApp(rootTag: HTMLElement): void {
     },
   };
   document.body.classList.toggle('framed', window.frameElement !== null);
-  (window.parent as typeof globalThis).onCrewpinPreviewStart?.(crewpinPreview);
+  (window.parent as unknown as typeof globalThis).onCrewpinPreviewStart?.(
+    crewpinPreview,
+  );
 
   registerApp({
     connection: { adapter: createRecordingAdapter(device), baseUrl: API_URL },
