@@ -5,6 +5,7 @@ export * from './captureScreen';
 export * from './controls';
 export { test } from './fixtures';
 export * from './network';
+export * from './payroll';
 export * from './signInFlow';
 export * from './users';
 export { expect } from '@playwright/test';

@@ -21,6 +21,12 @@ import {
   CreateOrganizationScreen,
 } from '@/screens/Onboarding';
 import {
+  PayrollMemberScreen,
+  PayrollScreen,
+  PayScheduleScreen,
+} from '@/screens/Payroll';
+import { ReportsScreen } from '@/screens/Reports';
+import {
   DeleteAccountScreen,
   OrganizationSettingsScreen,
   ProfileScreen,
@@ -65,6 +71,10 @@ export const screenComponents: ScreenComponents = {
   // Timesheets
 
   // Payroll and reports
+  Payroll: PayrollScreen,
+  PayrollMember: PayrollMemberScreen,
+  PaySchedule: PayScheduleScreen,
+  Reports: ReportsScreen,
 
   // Staffing
 

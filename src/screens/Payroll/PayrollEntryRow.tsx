@@ -1,0 +1,101 @@
+import Check from 'lucide-react-native/icons/check';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+
+import {
+  AppText,
+  Column,
+  DateTile,
+  Row,
+  ROW_HIT_SLOP,
+  StatusChip,
+  Touchable,
+} from '@/components';
+import type { Schema } from '@/data';
+import { useMembership } from '@/hooks/session';
+import {
+  formatDate,
+  formatDuration,
+  formatMoney,
+  formatTime,
+  formatTimeRange,
+  joinDetails,
+  MISSING_VALUE,
+  splitInstant,
+} from '@/utils';
+
+type PayrollEntry = Schema<'PayrollEntry'>;
+
+type Props = { entry: PayrollEntry; onPress: () => void };
+
+export function PayrollEntryRow({ entry, onPress }: Props): ReactElement {
+  const membership = useMembership();
+  const {
+    actualMinutes,
+    checkInAt,
+    checkOutAt,
+    hourlyRateMinor,
+    payMinor,
+    timezone,
+  } = entry;
+  const isDeferred =
+    splitInstant(checkInAt, membership.timezone).date < entry.accountingDate;
+
+  return (
+    <Touchable hitSlop={ROW_HIT_SLOP} onPress={onPress}>
+      <Row align="flex-start">
+        <DateTile date={checkInAt} timeZone={timezone} />
+        <Column fill gap="xs">
+          <Row align="flex-start" gap="sm">
+            <AppText fill numberOfLines={2} variant="bodyStrong">
+              {entry.clientName ?? entry.locationName}
+            </AppText>
+            <AppText tabular variant="bodyStrong">
+              {payMinor === null
+                ? MISSING_VALUE
+                : formatMoney(payMinor, membership, { exact: true })}
+            </AppText>
+          </Row>
+          <AppText tone="muted" variant="caption">
+            {checkOutAt === null
+              ? `In at ${formatTime(checkInAt, timezone)}`
+              : formatTimeRange(checkInAt, checkOutAt, timezone)}
+          </AppText>
+          <Row gap="xs" justify="space-between" wrap>
+            <AppText
+              tone={hourlyRateMinor === 0 ? 'caution' : 'muted'}
+              variant="caption"
+            >
+              {joinDetails(
+                actualMinutes !== null && formatDuration(actualMinutes),
+                hourlyRateMinor === 0
+                  ? 'No rate'
+                  : `${formatMoney(hourlyRateMinor, membership)}/h`,
+              )}
+            </AppText>
+            <EntryStatusChip entry={entry} />
+          </Row>
+          {isDeferred && (
+            <AppText tone="muted" variant="caption">
+              Counted on{' '}
+              {formatDate(entry.accountingDate, undefined, 'monthDay')}, because
+              its own period was locked.
+            </AppText>
+          )}
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
+
+function EntryStatusChip({ entry }: { entry: PayrollEntry }): ReactElement {
+  if (entry.checkOutAt === null) {
+    return <StatusChip icon={LogOut} label="Not checked out" tone="negative" />;
+  }
+  return entry.approved ? (
+    <StatusChip icon={Check} label="Approved" tone="positive" />
+  ) : (
+    <StatusChip icon={ClipboardCheck} label="Not approved" tone="caution" />
+  );
+}

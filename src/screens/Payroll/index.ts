@@ -1,0 +1,3 @@
+export * from './PayrollMemberScreen';
+export * from './PayrollScreen';
+export * from './PayScheduleScreen';
