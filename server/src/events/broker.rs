@@ -22,39 +22,52 @@ pub enum Signal {
     Gap,
 }
 
-/// The channels of the organizations and users that have an open stream, by their id.
+#[derive(Clone, Copy, PartialEq, Eq, Hash)]
+enum Audience {
+    Organization(Uuid),
+    User(Uuid),
+}
+
+/// The channels of the organizations and users that have an open stream.
 #[derive(Default)]
-pub struct Broker(Mutex<HashMap<Uuid, Sender<Signal>>>);
+pub struct Broker(Mutex<HashMap<Audience, Sender<Signal>>>);
 
 impl Broker {
     pub fn subscribe(&self, organization_id: Uuid, user_id: Uuid) -> Subscription {
         let mut channels = self.lock_channels();
-        let mut subscribe_to = |id| {
+        let mut subscribe_to = |audience| {
             channels
-                .entry(id)
+                .entry(audience)
                 .or_insert_with(|| broadcast::channel(CHANNEL_CAPACITY).0)
                 .subscribe()
         };
         Subscription {
-            organization: subscribe_to(organization_id),
-            user: subscribe_to(user_id),
+            organization: subscribe_to(Audience::Organization(organization_id)),
+            user: subscribe_to(Audience::User(user_id)),
         }
     }
 
     pub fn dispatch_event(&self, event: Event) {
-        let (id, signal) = match event {
-            Event::Change(change) => (change.organization_id, Signal::Change(change)),
-            Event::AccessChange { user_id } => (user_id, Signal::AccessChange),
+        let (audience, signal) = match event {
+            Event::Change(change) => (
+                Audience::Organization(change.organization_id),
+                Signal::Change(change),
+            ),
+            Event::AccessChange { user_id } => (Audience::User(user_id), Signal::AccessChange),
         };
-        if let Some(sender) = self.lock_channels().get(&id) {
+        if let Some(sender) = self.lock_channels().get(&audience) {
             // Sending fails only when every stream of the channel has closed.
             sender.send(signal).ok();
         }
     }
 
+    /// Sends [`Signal::Gap`] to every stream once.
     pub fn report_gap(&self) {
-        self.lock_channels()
-            .retain(|_, sender| sender.send(Signal::Gap).is_ok());
+        for (audience, sender) in self.lock_channels().iter() {
+            if matches!(audience, Audience::Organization(_)) {
+                sender.send(Signal::Gap).ok();
+            }
+        }
     }
 
     pub fn remove_unused_channels(&self) {
@@ -62,7 +75,7 @@ impl Broker {
             .retain(|_, sender| sender.receiver_count() > 0);
     }
 
-    fn lock_channels(&self) -> MutexGuard<'_, HashMap<Uuid, Sender<Signal>>> {
+    fn lock_channels(&self) -> MutexGuard<'_, HashMap<Audience, Sender<Signal>>> {
         self.0.lock().unwrap_or_else(PoisonError::into_inner)
     }
 }

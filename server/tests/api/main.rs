@@ -15,5 +15,6 @@ mod openapi;
 mod organizations;
 mod payroll;
 mod staffing;
+mod shifts;
 mod support;
 mod timesheets;
