@@ -1,5 +1,6 @@
 export * from './app';
 
+export * from './attendance';
 export * from './builders';
 export * from './captureScreen';
 export * from './controls';
