@@ -6,6 +6,7 @@ mod account;
 mod attention;
 mod auth;
 mod availability;
+mod bookings;
 mod calendar;
 mod invites;
 mod members;
