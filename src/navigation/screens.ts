@@ -1,7 +1,17 @@
 import type { ComponentType } from 'react';
 
+import {
+  CrewPickerScreen,
+  ShiftFormScreen,
+  StandaloneShiftsScreen,
+} from '@/screens/Assignments';
 import { CodeEntryScreen, SignInScreen } from '@/screens/Auth';
 import { BoardScreen } from '@/screens/Board';
+import {
+  BookingDetailScreen,
+  BookingFormScreen,
+  BookingsScreen,
+} from '@/screens/Bookings';
 import { CalendarFeedScreen } from '@/screens/CalendarFeed';
 import {
   CheckInScreen,
@@ -15,6 +25,7 @@ import {
 } from '@/screens/Crew';
 import { HomeScreen } from '@/screens/Home';
 import { InboxScreen } from '@/screens/Inbox';
+import { LocationFormScreen, LocationsScreen } from '@/screens/Locations';
 import { MoreScreen } from '@/screens/More';
 import {
   AcceptInviteScreen,
@@ -65,6 +76,14 @@ export const screenComponents: ScreenComponents = {
   ShiftDetail: ShiftDetailScreen,
 
   // Bookings and locations
+  BookingDetail: BookingDetailScreen,
+  BookingForm: BookingFormScreen,
+  Bookings: BookingsScreen,
+  CrewPicker: CrewPickerScreen,
+  LocationForm: LocationFormScreen,
+  Locations: LocationsScreen,
+  ShiftForm: ShiftFormScreen,
+  StandaloneShifts: StandaloneShiftsScreen,
 
   // Import and availability
 

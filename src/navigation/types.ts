@@ -49,7 +49,8 @@ export type RootStackParamList = PersonalParamList & {
   ImportSettings: undefined;
   Inbox: undefined;
   InviteMember: undefined;
-  LocationForm: undefined | { locationId?: string };
+  /** `newLocationId` is the id under which a new location is saved. */
+  LocationForm: undefined | { locationId?: string; newLocationId?: string };
   Locations: undefined;
   MemberAvailability: { memberId: string };
   MemberDetail: { memberId: string };
@@ -63,6 +64,7 @@ export type RootStackParamList = PersonalParamList & {
   Reports: undefined;
   ShiftDetail: { shiftId: string };
   ShiftForm: undefined | { shiftId?: string };
+  StandaloneShifts: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TimeEntryForm: { shiftId: string };
   TimesheetDetail: { shiftId: string };

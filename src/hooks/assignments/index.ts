@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Page, Schema, Topic } from '@/data';
+import type { Page, Schema } from '@/data';
 import {
   createShift,
   excuseNoShow,
@@ -16,19 +16,10 @@ import {
   updateShift,
   type ShiftSlot,
 } from '@/data/services/assignments';
+import { DEPENDENT_TOPICS } from '@/hooks/live';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 
 type Shift = Schema<'Shift'>;
-
-const AFFECTED_TOPICS: readonly Topic[] = [
-  'attention',
-  'bookings',
-  'members',
-  'reports',
-  'shifts',
-  'staffing',
-  'timesheets',
-];
 
 /** Every active member, with their availability for `slot`. Idle while `slot` is undefined. */
 export function useCrewOptions(
@@ -37,7 +28,7 @@ export function useCrewOptions(
   return useQuery({
     meta: { persist: false },
     queryFn: slot ? ({ signal }) => fetchCrewOptions(slot, signal) : skipToken,
-    queryKey: ['shifts', 'crew-options', slot],
+    queryKey: ['bookings', 'crew-options', slot],
   });
 }
 
@@ -55,7 +46,7 @@ export function useCreateShift(): UseMutationResult<
   Schema<'NewShift'>
 > {
   return useMutation({
-    meta: { invalidates: AFFECTED_TOPICS },
+    meta: { invalidates: DEPENDENT_TOPICS.shifts },
     mutationFn: createShift,
   });
 }
@@ -64,14 +55,14 @@ export function useUpdateShift(
   id: string,
 ): UseMutationResult<Shift, Error, Schema<'ShiftUpdate'>> {
   return useMutation({
-    meta: { invalidates: AFFECTED_TOPICS },
+    meta: { invalidates: DEPENDENT_TOPICS.shifts },
     mutationFn: (changes) => updateShift(id, changes),
   });
 }
 
 export function useRemoveShift(): UseMutationResult<Shift, Error, string> {
   return useMutation({
-    meta: { invalidates: AFFECTED_TOPICS },
+    meta: { invalidates: DEPENDENT_TOPICS.shifts },
     mutationFn: removeShift,
   });
 }
@@ -82,7 +73,7 @@ export function useExcuseNoShow(): UseMutationResult<
   { note?: string; shiftId: string }
 > {
   return useMutation({
-    meta: { invalidates: AFFECTED_TOPICS },
+    meta: { invalidates: DEPENDENT_TOPICS.shifts },
     mutationFn: ({ note, shiftId }) => excuseNoShow(shiftId, note),
   });
 }

@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Page, QueryParameters, Schema, Topic } from '@/data';
+import type { Page, QueryParameters, Schema } from '@/data';
 import {
   createBooking,
   fetchBooking,
@@ -15,6 +15,7 @@ import {
   fetchBookingSummary,
   updateBooking,
 } from '@/data/services/bookings';
+import { DEPENDENT_TOPICS } from '@/hooks/live';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 
 type Booking = Schema<'Booking'>;
@@ -24,17 +25,6 @@ export type BookingFilter = NonNullable<
 >;
 
 const PAGE_SIZE = 30;
-
-const AFFECTED_TOPICS: readonly Topic[] = [
-  'attention',
-  'bookings',
-  'locations',
-  'organization',
-  'reports',
-  'shifts',
-  'staffing',
-  'timesheets',
-];
 
 function getBookingKey(id: string | undefined): unknown[] {
   return ['bookings', 'detail', id];
@@ -78,7 +68,7 @@ export function useCreateBooking(): UseMutationResult<
 > {
   const queryClient = useQueryClient();
   return useMutation({
-    meta: { invalidates: AFFECTED_TOPICS },
+    meta: { invalidates: DEPENDENT_TOPICS.bookings },
     mutationFn: createBooking,
     onSuccess: (booking) =>
       queryClient.setQueryData(getBookingKey(booking.id), booking),
@@ -90,7 +80,7 @@ export function useUpdateBooking(
 ): UseMutationResult<Booking, Error, Schema<'BookingUpdate'>> {
   const queryClient = useQueryClient();
   return useMutation({
-    meta: { invalidates: AFFECTED_TOPICS },
+    meta: { invalidates: DEPENDENT_TOPICS.bookings },
     mutationFn: (changes) => updateBooking(id, changes),
     onSuccess: (booking) =>
       queryClient.setQueryData(getBookingKey(id), booking),

@@ -15,6 +15,8 @@ import {
   fetchLocations,
   updateLocation,
 } from '@/data/services/locations';
+import { DEPENDENT_TOPICS } from '@/hooks/live';
+import { usePlatformServices, type PositionResult } from '@/platform';
 
 type Location = Schema<'Location'>;
 
@@ -48,7 +50,7 @@ export function useCreateLocation(): UseMutationResult<
 > {
   const queryClient = useQueryClient();
   return useMutation({
-    meta: { invalidates: ['attention', 'locations', 'organization'] },
+    meta: { invalidates: ['locations'] },
     mutationFn: createLocation,
     // A form that selects the new location needs it before the list has been refetched.
     onSuccess: (location) =>
@@ -68,17 +70,7 @@ export function useUpdateLocation(
 ): UseMutationResult<Location, Error, Schema<'LocationUpdate'>> {
   const queryClient = useQueryClient();
   return useMutation({
-    meta: {
-      invalidates: [
-        'attention',
-        'bookings',
-        'locations',
-        'reports',
-        'shifts',
-        'staffing',
-        'timesheets',
-      ],
-    },
+    meta: { invalidates: DEPENDENT_TOPICS.locations },
     mutationFn: (changes) => updateLocation(id, changes),
     onSuccess: (location) =>
       queryClient.setQueryData(getLocationKey(id), location),
@@ -92,8 +84,18 @@ export function useDeleteLocation(): UseMutationResult<
 > {
   return useMutation({
     meta: {
-      invalidates: ['attention', 'locations', 'members', 'organization'],
+      invalidates: ['attention', 'locations', 'members'],
     },
     mutationFn: deleteLocation,
   });
+}
+
+/** Reads the phone's position once for each `mutate`. */
+export function useCurrentPosition(): UseMutationResult<
+  PositionResult,
+  Error,
+  void
+> {
+  const { geolocation } = usePlatformServices();
+  return useMutation({ mutationFn: () => geolocation.readPosition() });
 }

@@ -11,6 +11,6 @@ export function getShiftTitle({
 export function formatVenue({
   address,
   name,
-}: Schema<'ShiftLocation'>): string {
+}: Pick<Schema<'ShiftLocation'>, 'address' | 'name'>): string {
   return address ? `${name}, ${address}` : name;
 }

@@ -55,11 +55,14 @@ export function DateTimeField<TValues extends FieldValues, TOutput>({
   hint,
   label,
   name,
+  onChange,
   timeZone,
   ...limits
 }: DateLimits &
   StringFieldProps<TValues, TOutput> & {
     defaultInstant?: string;
+    /** Called after a pick, for a field that depends on this one. */
+    onChange?: (instant: string) => void;
     timeZone: string;
   }): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -70,6 +73,12 @@ export function DateTimeField<TValues extends FieldValues, TOutput>({
       parseDateTime(combineDateAndTime(date, time, timeZone), timeZone),
     ) !== '';
   const inputProps = { disabled, invalid: fieldState.invalid };
+
+  function selectInstant(nextDate: string, nextTime: string): void {
+    const nextInstant = combineDateAndTime(nextDate, nextTime, timeZone);
+    field.onChange(nextInstant);
+    onChange?.(nextInstant);
+  }
 
   return (
     <FieldFrame
@@ -88,9 +97,7 @@ export function DateTimeField<TValues extends FieldValues, TOutput>({
             initialValue={date}
             label={`${label} date`}
             mode="date"
-            onChange={(nextDate) =>
-              field.onChange(combineDateAndTime(nextDate, time, timeZone))
-            }
+            onChange={(nextDate) => selectInstant(nextDate, time)}
             value={instant && date}
           />
         </View>
@@ -100,9 +107,7 @@ export function DateTimeField<TValues extends FieldValues, TOutput>({
             initialValue={time}
             label={`${label} time`}
             mode="time"
-            onChange={(nextTime) =>
-              field.onChange(combineDateAndTime(date, nextTime, timeZone))
-            }
+            onChange={(nextTime) => selectInstant(date, nextTime)}
             value={instant && time}
           />
         </View>

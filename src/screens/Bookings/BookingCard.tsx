@@ -1,0 +1,163 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import UserX from 'lucide-react-native/icons/user-x';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { sizes } from '@/assets/theme';
+import {
+  AppText,
+  AvatarStack,
+  Card,
+  Column,
+  DateTile,
+  EmptySeat,
+  Row,
+  StatusChip,
+  Touchable,
+} from '@/components';
+import type { Schema } from '@/data';
+import { useMembership } from '@/hooks/session';
+import {
+  formatCount,
+  formatDate,
+  formatMoney,
+  formatTimeRange,
+  joinDetails,
+} from '@/utils';
+
+import {
+  countNoShows,
+  countOpenSeats,
+  countUnconfirmed,
+  isActive,
+} from './bookingState';
+import { SeatsChip } from './SeatsChip';
+
+export const BookingCard = memo(function BookingCard({
+  booking,
+}: {
+  booking: Schema<'Booking'>;
+}): ReactElement {
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const {
+    clientName,
+    crew,
+    endsAt,
+    id,
+    locationId,
+    locationName,
+    startsAt,
+    timezone,
+  } = booking;
+  const isCancelled = booking.status === 'cancelled';
+  const details = joinDetails(
+    formatTimeRange(startsAt, endsAt, timezone, { compact: true }),
+    locationName,
+  );
+  const price = formatMoney(booking.priceMinor, membership);
+  const names = crew
+    .filter(({ status }) => status !== 'no_show')
+    .map(({ displayName }) => displayName);
+  const unconfirmedCount = countUnconfirmed(booking);
+  const noShowCount = countNoShows(booking);
+  const openDetail = (): void =>
+    navigation.navigate('BookingDetail', { bookingId: id });
+
+  // The whole card takes a tap. Screen readers get the heading and "Place pin" as separate buttons.
+  return (
+    <Touchable
+      accessible={false}
+      focusable={false}
+      onPress={openDetail}
+      role="none"
+      testID="booking-card"
+    >
+      <Card>
+        <Touchable
+          aria-label={[
+            clientName,
+            formatDate(startsAt, timezone, 'full'),
+            details,
+            price,
+          ].join(', ')}
+          onPress={openDetail}
+        >
+          <Row>
+            <DateTile date={startsAt} timeZone={timezone} />
+            <Column fill gap="xs">
+              <Row align="flex-start" gap="sm">
+                <AppText
+                  fill
+                  numberOfLines={2}
+                  tone={isCancelled ? 'muted' : 'default'}
+                  variant="heading"
+                >
+                  {clientName}
+                </AppText>
+                <AppText
+                  style={isCancelled && styles.cancelledPrice}
+                  tone={isCancelled ? 'muted' : 'default'}
+                  variant="figure"
+                >
+                  {price}
+                </AppText>
+              </Row>
+              <AppText numberOfLines={2} tone="muted" variant="caption">
+                {details}
+              </AppText>
+            </Column>
+          </Row>
+        </Touchable>
+        <Row gap="sm">
+          {names.length > 0 && <AvatarStack names={names} />}
+          {names.length === 0 && countOpenSeats(booking) > 0 && <EmptySeat />}
+          <Row fill gap="sm" justify="flex-end" wrap>
+            {!booking.locationPinned && isActive(booking) && (
+              <Touchable
+                aria-label={`Place pin for ${locationName}`}
+                onPress={() =>
+                  navigation.navigate('LocationForm', { locationId })
+                }
+                style={styles.chipTarget}
+              >
+                <StatusChip
+                  icon={MapPinOff}
+                  label="Place pin"
+                  tone="negative"
+                />
+              </Touchable>
+            )}
+            {noShowCount > 0 && (
+              <StatusChip
+                icon={UserX}
+                label={formatCount(noShowCount, 'no-show')}
+                tone="negative"
+              />
+            )}
+            {unconfirmedCount > 0 && (
+              <StatusChip
+                icon={Clock}
+                label={`${unconfirmedCount} unconfirmed`}
+                tone="accent"
+              />
+            )}
+            <SeatsChip booking={booking} />
+          </Row>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  cancelledPrice: { textDecorationLine: 'line-through' },
+  // A full touch target that takes no more room than its chip.
+  chipTarget: {
+    justifyContent: 'center',
+    marginVertical: -10,
+    minHeight: sizes.touchTarget,
+  },
+});

@@ -1,0 +1,3 @@
+export * from './BookingDetailScreen';
+export * from './BookingFormScreen';
+export * from './BookingsScreen';

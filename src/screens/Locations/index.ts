@@ -1,0 +1,2 @@
+export * from './LocationFormScreen';
+export * from './LocationsScreen';
