@@ -6,6 +6,7 @@ import {
   StandaloneShiftsScreen,
 } from '@/screens/Assignments';
 import { CodeEntryScreen, SignInScreen } from '@/screens/Auth';
+import { AutoStaffScreen } from '@/screens/AutoStaff';
 import { BoardScreen } from '@/screens/Board';
 import {
   BookingDetailScreen,
@@ -23,6 +24,7 @@ import {
   InviteMemberScreen,
   MemberDetailScreen,
 } from '@/screens/Crew';
+import { FindCoverScreen } from '@/screens/FindCover';
 import { HomeScreen } from '@/screens/Home';
 import { InboxScreen } from '@/screens/Inbox';
 import { LocationFormScreen, LocationsScreen } from '@/screens/Locations';
@@ -96,6 +98,8 @@ export const screenComponents: ScreenComponents = {
   Reports: ReportsScreen,
 
   // Staffing
+  AutoStaff: AutoStaffScreen,
+  FindCover: FindCoverScreen,
 
   // Notifications
   CalendarFeed: CalendarFeedScreen,
