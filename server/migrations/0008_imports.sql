@@ -7,6 +7,8 @@ CREATE TABLE import_runs (
     unchanged_count integer NOT NULL,
     error_count integer NOT NULL,
     errors jsonb NOT NULL,
+    -- Set when the whole input was refused, which counts as one error.
+    failure jsonb,
     created_at timestamptz NOT NULL
 );
 CREATE INDEX ON import_runs (organization_id, created_at, id);

@@ -18,6 +18,7 @@ pub mod error;
 pub mod events;
 pub mod health;
 pub mod http;
+pub mod imports;
 pub mod invites;
 pub mod jobs;
 pub mod locations;

@@ -42,6 +42,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::calendar::create_router())
         .merge(crate::events::create_router())
         .merge(crate::health::create_router())
+        .merge(crate::imports::create_router())
         .merge(crate::invites::create_router())
         .merge(crate::locations::create_router())
         .merge(crate::me::create_router())
@@ -58,6 +59,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::timesheets::create_router())
         // Routes merged after this layer read their own body, with their own size limit.
         .layer(from_fn(buffer_body))
+        .merge(crate::imports::create_upload_router())
 }
 
 pub fn create_router(state: AppState) -> Router {

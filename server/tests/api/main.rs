@@ -12,6 +12,7 @@ mod invites;
 mod members;
 mod messaging;
 mod notifications;
+mod imports;
 mod openapi;
 mod organizations;
 mod payroll;
