@@ -7,6 +7,10 @@ import {
 } from '@/screens/Assignments';
 import { CodeEntryScreen, SignInScreen } from '@/screens/Auth';
 import { AutoStaffScreen } from '@/screens/AutoStaff';
+import {
+  AvailabilityScreen,
+  MemberAvailabilityScreen,
+} from '@/screens/Availability';
 import { BoardScreen } from '@/screens/Board';
 import {
   BookingDetailScreen,
@@ -26,6 +30,7 @@ import {
 } from '@/screens/Crew';
 import { FindCoverScreen } from '@/screens/FindCover';
 import { HomeScreen } from '@/screens/Home';
+import { BookingImportScreen, ImportSettingsScreen } from '@/screens/Import';
 import { InboxScreen } from '@/screens/Inbox';
 import { LocationFormScreen, LocationsScreen } from '@/screens/Locations';
 import { MoreScreen } from '@/screens/More';
@@ -88,6 +93,10 @@ export const screenComponents: ScreenComponents = {
   StandaloneShifts: StandaloneShiftsScreen,
 
   // Import and availability
+  Availability: AvailabilityScreen,
+  BookingImport: BookingImportScreen,
+  ImportSettings: ImportSettingsScreen,
+  MemberAvailability: MemberAvailabilityScreen,
 
   // Timesheets
 

@@ -1,0 +1,2 @@
+export * from './AvailabilityScreen';
+export * from './MemberAvailabilityScreen';

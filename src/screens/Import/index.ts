@@ -1,0 +1,2 @@
+export * from './BookingImportScreen';
+export * from './ImportSettingsScreen';
