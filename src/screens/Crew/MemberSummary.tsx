@@ -19,6 +19,7 @@ import {
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
 import { usePlatformServices } from '@/platform';
+import { CallButton } from '@/screens/shared';
 import { formatIdentifier } from '@/utils';
 
 interface Props {
@@ -29,6 +30,13 @@ export function MemberSummary({ member }: Props): ReactElement {
   const { links } = usePlatformServices();
   const isSelf = useMembership().memberId === member.id;
   const { displayName, email, phone } = member;
+
+  async function openMailApp(address: string): Promise<void> {
+    const url = `mailto:${encodeURIComponent(address).replace('%40', '@')}`;
+    if (!(await links.openUrl(url))) {
+      showToast('No mail app is set up on this device.', 'caution');
+    }
+  }
 
   return (
     <Card>
@@ -50,31 +58,14 @@ export function MemberSummary({ member }: Props): ReactElement {
       {!isSelf && (email ?? phone) ? (
         <Row>
           {phone ? (
-            <Button
-              fill
-              icon={Phone}
-              label="Call"
-              onPress={() =>
-                reportUnopened(
-                  links.dialNumber(phone),
-                  'This device can’t place calls.',
-                )
-              }
-              size="compact"
-              variant="secondary"
-            />
+            <CallButton fill label="Call" phone={phone} size="compact" />
           ) : null}
           {email ? (
             <Button
               fill
               icon={Mail}
               label="E-mail"
-              onPress={() =>
-                reportUnopened(
-                  links.openUrl(buildMailUrl(email)),
-                  'No mail app is set up on this device.',
-                )
-              }
+              onPress={() => openMailApp(email)}
               size="compact"
               variant="secondary"
             />
@@ -94,17 +85,4 @@ function MemberStatusChip({ member }: Props): ReactElement {
   ) : (
     <StatusChip icon={Check} label="Active" tone="positive" />
   );
-}
-
-function buildMailUrl(email: string): string {
-  return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
-}
-
-async function reportUnopened(
-  isOpened: Promise<boolean>,
-  message: string,
-): Promise<void> {
-  if (!(await isOpened)) {
-    showToast(message, 'caution');
-  }
 }
