@@ -31,6 +31,7 @@ import {
 import { FindCoverScreen } from '@/screens/FindCover';
 import { HomeScreen } from '@/screens/Home';
 import { BookingImportScreen, ImportSettingsScreen } from '@/screens/Import';
+import { HoursScreen } from '@/screens/Hours';
 import { InboxScreen } from '@/screens/Inbox';
 import { LocationFormScreen, LocationsScreen } from '@/screens/Locations';
 import { MoreScreen } from '@/screens/More';
@@ -43,6 +44,7 @@ import {
   PayrollScreen,
   PayScheduleScreen,
 } from '@/screens/Payroll';
+import { ReliabilityScreen } from '@/screens/Reliability';
 import { ReportsScreen } from '@/screens/Reports';
 import {
   DeleteAccountScreen,
@@ -51,6 +53,9 @@ import {
   SettingsScreen,
 } from '@/screens/Settings';
 import { ShiftDetailScreen } from '@/screens/ShiftDetail';
+import { TimeEntryFormScreen } from '@/screens/TimeEntryForm';
+import { TimesheetDetailScreen } from '@/screens/TimesheetDetail';
+import { TimesheetsScreen } from '@/screens/Timesheets';
 
 import type { ScreenName, ScreenProps } from './types';
 
@@ -99,6 +104,11 @@ export const screenComponents: ScreenComponents = {
   MemberAvailability: MemberAvailabilityScreen,
 
   // Timesheets
+  Hours: HoursScreen,
+  Reliability: ReliabilityScreen,
+  TimeEntryForm: TimeEntryFormScreen,
+  TimesheetDetail: TimesheetDetailScreen,
+  Timesheets: TimesheetsScreen,
 
   // Payroll and reports
   Payroll: PayrollScreen,

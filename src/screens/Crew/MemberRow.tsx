@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { AppText, Avatar, Column, ListRow, StatusChip } from '@/components';
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
-import { ROLE_LABELS } from '@/screens/shared';
+import { getReliabilityTone, ROLE_LABELS } from '@/screens/shared';
 import { formatNumber, joinDetails, MISSING_VALUE } from '@/utils';
 
-import { formatHourlyRate, getReliabilityTone } from './memberFormat';
+import { formatHourlyRate } from './memberFormat';
 
 interface Props {
   member: Schema<'Member'>;

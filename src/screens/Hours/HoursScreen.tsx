@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { QueryPlaceholder, TabScreen } from '@/components';
+import { usePayPeriods } from '@/hooks/payroll';
+import { useMembership } from '@/hooks/session';
+import { containsDate } from '@/screens/Payroll/periods';
+import { PeriodSelector } from '@/screens/Payroll/PeriodSelector';
+import { getToday } from '@/utils';
+
+import { HoursList, HoursSkeleton } from './HoursList';
+
+export function HoursScreen(): ReactElement {
+  const today = getToday(useMembership().timezone);
+  const [selectedDate, setSelectedDate] = useState<null | string>(null);
+  const periodsQuery = usePayPeriods();
+  const periods = periodsQuery.data ?? [];
+  const period =
+    periods.find((candidate) =>
+      containsDate(candidate, selectedDate ?? today),
+    ) ?? periods[0];
+
+  return (
+    <TabScreen
+      scroll={false}
+      subtitle="Your time and pay"
+      title="Hours"
+      toolbar={
+        period && (
+          <PeriodSelector
+            onSelect={setSelectedDate}
+            periods={periods}
+            selectedPeriod={period}
+          />
+        )
+      }
+    >
+      {period ? (
+        <HoursList
+          key={period.startDate}
+          onRefresh={periodsQuery.refetch}
+          period={period}
+        />
+      ) : (
+        <View style={styles.placeholder}>
+          <QueryPlaceholder query={periodsQuery} skeleton={<HoursSkeleton />} />
+        </View>
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { paddingHorizontal: spacing.lg },
+});
