@@ -5,8 +5,7 @@ import { spacing } from '@/assets/theme';
 import { QueryPlaceholder, TabScreen } from '@/components';
 import { usePayPeriods } from '@/hooks/payroll';
 import { useMembership } from '@/hooks/session';
-import { containsDate } from '@/screens/Payroll/periods';
-import { PeriodSelector } from '@/screens/Payroll/PeriodSelector';
+import { containsDate, PeriodSelector } from '@/screens/shared';
 import { getToday } from '@/utils';
 
 import { HoursList, HoursSkeleton } from './HoursList';

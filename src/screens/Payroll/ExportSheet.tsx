@@ -8,8 +8,7 @@ import { BottomSheet, ListRow, NoticeBanner } from '@/components';
 import type { Schema } from '@/data';
 import { downloadGustoCsv, downloadPayrollCsv } from '@/data/services/payroll';
 import { useShareExport } from '@/hooks/useShareExport';
-
-import { formatExportName, formatPeriod } from './periods';
+import { formatExportName, formatPeriod } from '@/screens/shared';
 
 const FORMATS = [
   {

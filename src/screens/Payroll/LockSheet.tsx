@@ -9,6 +9,7 @@ import {
 import { getErrorMessage, type Schema } from '@/data';
 import { useLockPayPeriod } from '@/hooks/payroll';
 import { useMembership } from '@/hooks/session';
+import { formatPeriod } from '@/screens/shared';
 import {
   formatCount,
   formatDate,
@@ -16,8 +17,6 @@ import {
   formatMoney,
   getToday,
 } from '@/utils';
-
-import { formatPeriod } from './periods';
 
 type Props = { onClose: () => void; payroll: Schema<'Payroll'> };
 

@@ -18,13 +18,17 @@ import { usePayroll, usePayrollEntries } from '@/hooks/payroll';
 import { useIsReadOnly } from '@/hooks/session';
 import { useShareExport } from '@/hooks/useShareExport';
 import type { ScreenProps } from '@/navigation/types';
-import { TrialBanner } from '@/screens/shared';
+import {
+  containsDate,
+  formatExportName,
+  formatPeriod,
+  TrialBanner,
+} from '@/screens/shared';
 import { formatCount, formatDuration, joinDetails } from '@/utils';
 
 import { PayrollEntryRow } from './PayrollEntryRow';
 import { PayrollSkeleton } from './PayrollSkeleton';
 import { PayrollSummary } from './PayrollSummary';
-import { containsDate, formatExportName, formatPeriod } from './periods';
 
 type Workweek = Schema<'PayrollWorkweek'>;
 

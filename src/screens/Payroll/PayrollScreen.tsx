@@ -9,6 +9,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  NoticeBanner,
   PagedList,
   Row,
   SectionHeader,
@@ -17,7 +18,12 @@ import {
 import { usePayPeriods, usePayroll } from '@/hooks/payroll';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
 import type { ScreenProps } from '@/navigation/types';
-import { TrialBanner } from '@/screens/shared';
+import {
+  containsDate,
+  formatPeriod,
+  PeriodSelector,
+  TrialBanner,
+} from '@/screens/shared';
 import { formatCount, getToday } from '@/utils';
 
 import { ExportSheet } from './ExportSheet';
@@ -28,8 +34,6 @@ import { PayrollMemberRow } from './PayrollMemberRow';
 import { PayrollSkeleton } from './PayrollSkeleton';
 import { PayrollSummary } from './PayrollSummary';
 import { PeriodHistory } from './PeriodHistory';
-import { containsDate } from './periods';
-import { PeriodSelector } from './PeriodSelector';
 import { UnlockSheet } from './UnlockSheet';
 
 type SheetName = 'export' | 'lock' | 'unlock' | MemberIssue;
@@ -47,6 +51,8 @@ export function PayrollScreen({
   const period =
     periods.find((candidate) => containsDate(candidate, selectedDate)) ??
     periods[0];
+  const previousPeriod = period && periods[periods.indexOf(period) + 1];
+  const isCurrentPeriod = period && containsDate(period, getToday(timezone));
   const payrollQuery = usePayroll(period?.id);
   const payroll = payrollQuery.data;
   const closeSheet = (): void => setOpenSheet(null);
@@ -116,6 +122,15 @@ export function PayrollScreen({
                 onSelect={setSelectedDate}
                 periods={periods}
                 selectedPeriod={period}
+              />
+            )}
+            {isCurrentPeriod && previousPeriod?.locked === false && (
+              <NoticeBanner
+                action={{
+                  label: 'Review it',
+                  onPress: () => setSelectedDate(previousPeriod.startDate),
+                }}
+                message={`${formatPeriod(previousPeriod)} has ended and isn’t locked.`}
               />
             )}
             {payroll && (

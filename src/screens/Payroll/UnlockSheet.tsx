@@ -6,8 +6,7 @@ import { z } from 'zod';
 import { AppText, FormSheet, showToast, TextField } from '@/components';
 import { getErrorMessage, type Schema } from '@/data';
 import { useUnlockPayPeriod } from '@/hooks/payroll';
-
-import { formatPeriod } from './periods';
+import { formatPeriod } from '@/screens/shared';
 
 const MAX_NOTE_LENGTH = 2000;
 

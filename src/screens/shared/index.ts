@@ -9,6 +9,8 @@ export * from './ErrorNotice';
 export * from './ExcuseNoShowSheet';
 export * from './FlagChips';
 export * from './nameSchema';
+export * from './periods';
+export * from './PeriodSelector';
 export * from './reliabilityTone';
 export * from './RemoveShiftSheet';
 export * from './roles';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { NoticeBanner, OptionPicker, RangeNavigator } from '@/components';
+import { OptionPicker, RangeNavigator } from '@/components';
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
 import { getToday, joinDetails } from '@/utils';
@@ -39,16 +39,6 @@ export function PeriodSelector({
         title={formatPeriod(selectedPeriod)}
         unitName="pay period"
       />
-      {containsDate(selectedPeriod, today) &&
-        previousPeriod?.locked === false && (
-          <NoticeBanner
-            action={{
-              label: 'Review it',
-              onPress: () => onSelect(previousPeriod.startDate),
-            }}
-            message={`${formatPeriod(previousPeriod)} has ended and isn’t locked.`}
-          />
-        )}
       <OptionPicker
         onClose={() => setIsPickerOpen(false)}
         onSelect={onSelect}
