@@ -104,6 +104,17 @@ test('turning notifications on stores the preference and registers for push', as
   });
 });
 
+test('a phone registers for push at launch while notifications are on', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp(await createOrganization(server));
+
+  await expect
+    .poll(() => readDevice(page))
+    .toMatchObject({ registeredPushToken: 'fake-push-token' });
+});
+
 test('the chosen theme survives a restart', async ({ openApp, server }) => {
   const crew = await addMember(await createOrganization(server));
   const page = await openApp(crew, { screen: ['Settings'] });

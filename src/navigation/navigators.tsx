@@ -3,6 +3,7 @@ import type { ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { usePushRegistration } from '@/hooks/account';
 import { LiveUpdatesProvider } from '@/hooks/live';
 import { useMembership } from '@/hooks/session';
 
@@ -67,9 +68,9 @@ function TabNavigator(): ReactElement {
 
 export function MemberNavigator(): ReactElement {
   const { role } = useMembership();
+  usePushRegistration();
   return (
     <LiveUpdatesProvider>
-      {' '}
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen component={TabNavigator} name="Tabs" />
         {/* A change of role closes the screens that the former role had open. */}

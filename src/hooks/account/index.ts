@@ -3,6 +3,7 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Schema } from '@/data';
 import {
@@ -15,6 +16,7 @@ import {
 } from '@/data/services/account';
 import {
   ME_QUERY_KEY,
+  useMe,
   useRegisterPush,
   useSelectOrganization,
   useSignOut,
@@ -32,18 +34,23 @@ export function useSetNotificationsEnabled(): UseMutationResult<
   Error,
   boolean
 > {
-  const cacheMe = useCacheMe();
-  const registerPush = useRegisterPush();
   return useMutation({
     mutationFn: updateNotificationsEnabled,
-    onSuccess: (me) => {
-      cacheMe(me);
-      if (me.notificationsEnabled) {
-        // The preference also governs e-mails and texts, so it holds when push registration fails.
-        void Promise.allSettled([registerPush()]);
-      }
-    },
+    onSuccess: useCacheMe(),
   });
+}
+
+/** Registers this phone for push at launch while notifications are on, and whenever they are turned on. */
+export function usePushRegistration(): void {
+  const isEnabled = useMe().data?.notificationsEnabled;
+  const registerPush = useRegisterPush();
+
+  useEffect(() => {
+    if (isEnabled) {
+      // The preference also governs e-mails and texts, so it holds when registration fails.
+      void Promise.allSettled([registerPush()]);
+    }
+  }, [isEnabled, registerPush]);
 }
 
 export function useUpdateOwnName(): UseMutationResult<unknown, Error, string> {

@@ -98,5 +98,5 @@ test('a failed save restores the notifications switch', async () => {
   await turnNotificationsOn(buildErrorResponse(500, 'internal_error'));
 
   expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  await waitFor(() => expect(screen.getByRole('switch')).not.toBeChecked());
 });
