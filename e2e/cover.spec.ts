@@ -70,7 +70,7 @@ test('a no-show notifies the lead, whose cover checks in on time', async ({
   const leadPage = await openApp(lead);
 
   await server.runJobs();
-  await openNotification(leadPage, "Casey Crew hasn't checked in");
+  await openNotification(leadPage, 'Casey Crew hasn’t checked in');
   await pressButton(leadPage, 'Assign Ben Ortiz');
   await leadPage.getByRole('radio', { name: '30 min' }).click();
   await pressButton(leadPage, 'Assign from 6:00 PM');

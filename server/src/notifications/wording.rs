@@ -29,7 +29,7 @@ pub fn format_title(kind: NotificationKind, shifts: &[ShiftSummary]) -> String {
         (ShiftReminder, _) => format!("Reminder: {} shifts are coming up", shifts.len()),
         (MissingCheckout, _) => "Did you forget to check out?".to_owned(),
         (HoursEdited, _) => "Your hours were edited".to_owned(),
-        (NoShow, [shift]) => format!("{} hasn't checked in", shift.member_name),
+        (NoShow, [shift]) => format!("{} hasn’t checked in", shift.member_name),
         (NoShow, _) => format!("{} shifts have no check-in", shifts.len()),
         (ShiftDeclined, [shift]) => format!("{} declined a shift", shift.member_name),
         (ShiftDeclined, _) => format!("{} shifts were declined", shifts.len()),
@@ -53,7 +53,7 @@ pub fn get_next_step(kind: NotificationKind) -> &'static str {
         ShiftAssigned | ShiftChanged => "Open Crewpin to confirm.",
         ShiftCancelled => "Open Crewpin to see your schedule.",
         ShiftReminder => "Open Crewpin to check in when you arrive.",
-        MissingCheckout => "Open Crewpin and enter the time you left, so that you're paid for it.",
+        MissingCheckout => "Open Crewpin and enter the time you left, so that you’re paid for it.",
         HoursEdited => "Open Hours in Crewpin to see what changed.",
         NoShow | ShiftDeclined => "Open Crewpin to find cover.",
     }

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState, type ReactElement } from 'react';
 
 import {
   AppText,
   BottomSheet,
+  Button,
   Column,
   DateTile,
   IconTile,
@@ -36,6 +38,14 @@ export function AttentionGroupRow({
     group.count,
   );
 
+  const offersAutoStaff =
+    definition.key === 'unfilledSeats' && role === 'owner';
+
+  function openAutoStaff(): void {
+    setIsSheetOpen(false);
+    navigation.navigate('AutoStaff');
+  }
+
   function openFix({ bookingId, locationId, shiftId }: AttentionItem): void {
     setIsSheetOpen(false);
     if (shiftId) {
@@ -67,6 +77,16 @@ export function AttentionGroupRow({
         title={title}
       />
       <BottomSheet
+        footer={
+          offersAutoStaff && (
+            <Button
+              icon={WandSparkles}
+              label="Fill them with Auto-staff"
+              onPress={openAutoStaff}
+              variant="secondary"
+            />
+          )
+        }
         onClose={() => setIsSheetOpen(false)}
         subtitle={definition.hint}
         title={title}

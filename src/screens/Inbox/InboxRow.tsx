@@ -35,7 +35,9 @@ const APPEARANCES: Record<
   shift_reminder: { icon: AlarmClock, tone: 'accent' },
 };
 
-export function InboxRow({ item }: { item: InboxItem }): ReactElement {
+type Props = { isNew: boolean; item: InboxItem };
+
+export function InboxRow({ isNew, item }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const openTab = useOpenTab();
@@ -63,11 +65,11 @@ export function InboxRow({ item }: { item: InboxItem }): ReactElement {
             {line}
           </AppText>
         ))}
-        <AppText tone={item.read ? 'muted' : 'accent'} variant="caption">
-          {joinDetails(!item.read && 'New', formatTime(item.createdAt))}
+        <AppText tone={isNew ? 'accent' : 'muted'} variant="caption">
+          {joinDetails(isNew && 'New', formatTime(item.createdAt))}
         </AppText>
       </View>
-      {!item.read && <View style={styles.unreadDot} />}
+      {isNew && <View style={styles.unreadDot} />}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { EmptyState, ListSkeleton, PagedList, StackScreen } from '@/components';
 import { useMarkAllRead, useNotifications } from '@/hooks/notifications';
@@ -10,7 +10,16 @@ import { InboxRow } from './InboxRow';
 export function InboxScreen(): ReactElement {
   const query = useNotifications();
   const { mutate: markAllRead } = useMarkAllRead();
-  const newestUnreadId = query.items.find((item) => !item.read)?.id;
+  const unreadIds = query.items
+    .filter((item) => !item.read)
+    .map((item) => item.id);
+  const [newestUnreadId] = unreadIds;
+
+  // An item stays marked as new until the screen closes, although the server already has it as read.
+  const [newIds, setNewIds] = useState<ReadonlySet<string>>(new Set());
+  if (unreadIds.some((id) => !newIds.has(id))) {
+    setNewIds(new Set([...newIds, ...unreadIds]));
+  }
 
   useEffect(() => {
     if (newestUnreadId) {
@@ -32,7 +41,9 @@ export function InboxScreen(): ReactElement {
         items={query.items}
         keyExtractor={(item) => item.id}
         query={query}
-        renderItem={(item) => <InboxRow item={item} />}
+        renderItem={(item) => (
+          <InboxRow isNew={newIds.has(item.id)} item={item} />
+        )}
         skeleton={<ListSkeleton />}
       />
     </StackScreen>
