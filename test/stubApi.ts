@@ -25,21 +25,10 @@ export function buildErrorResponse(
   return { data: { code, details, message: code }, status };
 }
 
-/** An axios adapter that answers from `routes`, keyed like `GET /me`, and 404 otherwise. */
-export function createStubApi(
-  routes: Record<string, StubHandler | StubResponse>,
-) {
-  const requests: { config: InternalAxiosRequestConfig; route: string }[] = [];
-
-  const adapter: AxiosAdapter = async (config) => {
-    const route = `${config.method?.toUpperCase() ?? ''} ${config.url ?? ''}`;
-    requests.push({ config, route });
-    const handler = routes[route] ?? buildErrorResponse(404, 'not_found');
-    const {
-      data,
-      headers,
-      status = 200,
-    } = typeof handler === 'function' ? await handler(config) : handler;
+/** An axios adapter that answers from `handler`, and rejects on an error status as axios does. */
+export function createAdapter(handler: StubHandler): AxiosAdapter {
+  return async (config) => {
+    const { data, headers, status = 200 } = await handler(config);
     const response = {
       config,
       data,
@@ -58,6 +47,28 @@ export function createStubApi(
     }
     return response;
   };
+}
+
+/** Formats a request as `GET /me`. */
+export function formatRoute({
+  method = '',
+  url = '',
+}: InternalAxiosRequestConfig): string {
+  return `${method.toUpperCase()} ${url}`;
+}
+
+/** An axios adapter that answers from `routes`, keyed like `GET /me`, and 404 otherwise. */
+export function createStubApi(
+  routes: Record<string, StubHandler | StubResponse>,
+) {
+  const requests: { config: InternalAxiosRequestConfig; route: string }[] = [];
+
+  const adapter = createAdapter((config) => {
+    const route = formatRoute(config);
+    requests.push({ config, route });
+    const handler = routes[route] ?? buildErrorResponse(404, 'not_found');
+    return typeof handler === 'function' ? handler(config) : handler;
+  });
 
   return { adapter, requests, routes };
 }
