@@ -182,7 +182,11 @@ function describeAttendance(shift: Schema<'Shift'>): {
 
   if (timeEntry?.checkOutAt) {
     return {
-      text: `Worked ${formatTimeRange(timeEntry.checkInAt, timeEntry.checkOutAt, timezone)}`,
+      text: formatTimeRange(
+        timeEntry.checkInAt,
+        timeEntry.checkOutAt,
+        timezone,
+      ),
     };
   }
   if (timeEntry) {

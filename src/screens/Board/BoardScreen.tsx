@@ -90,7 +90,7 @@ function ConnectionChip(): null | ReactElement {
   return isLive ? (
     <StatusChip icon={Radio} label="Live" tone="positive" />
   ) : (
-    <StatusChip icon={RefreshCw} label="Reconnecting" tone="caution" />
+    <StatusChip icon={RefreshCw} label="Connecting" tone="caution" />
   );
 }
 

@@ -50,27 +50,45 @@ export function buildBoardItems(
   board: Schema<'Board'>,
   now: DateTime,
 ): BoardItem[] {
-  return board.locations.flatMap((location) => {
-    const { hasPin, id, name, timezone } = location;
-    return groupByEvent(location)
-      .map(([key, group]) => ({
-        ...group,
-        key,
-        rows: buildCrewRows(group, now),
-      }))
-      .filter(({ booking, rows }) => booking !== undefined || rows.length > 0)
-      .flatMap(({ event, key, rows }, index) => [
-        {
-          event,
-          key: `event ${id} ${key}`,
-          timeZone: timezone,
-          type: 'event' as const,
-          venue: index === 0 ? { hasPin, id, name } : undefined,
-        },
-        ...rows,
-      ])
-      .map((item) => ({ ...item, locationId: id }));
-  });
+  return board.locations
+    .map((location) => buildLocationItems(location, now))
+    .sort((left, right) => rankLocation(left, now) - rankLocation(right, now))
+    .flat();
+}
+
+/** Locations that need crew come first, and those whose events have all ended last. */
+function rankLocation(items: BoardItem[], now: DateTime): number {
+  if (
+    items.some(
+      (item) =>
+        item.type === 'seats' || (item.type === 'shift' && item.needsCover),
+    )
+  ) {
+    return 0;
+  }
+  return items.some(
+    (item) => item.type === 'event' && !hasEnded(item.event, now),
+  )
+    ? 1
+    : 2;
+}
+
+function buildLocationItems(location: Location, now: DateTime): BoardItem[] {
+  const { hasPin, id, name, timezone } = location;
+  return groupByEvent(location)
+    .map(([key, group]) => ({ ...group, key, rows: buildCrewRows(group, now) }))
+    .filter(({ booking, rows }) => booking !== undefined || rows.length > 0)
+    .flatMap(({ event, key, rows }, index) => [
+      {
+        event,
+        key: `event ${id} ${key}`,
+        timeZone: timezone,
+        type: 'event' as const,
+        venue: index === 0 ? { hasPin, id, name } : undefined,
+      },
+      ...rows,
+    ])
+    .map((item) => ({ ...item, locationId: id }));
 }
 
 function groupByEvent({

@@ -23,12 +23,15 @@ import {
   type CheckOutRefusal,
   type ShiftWithEntry,
 } from '@/hooks/shifts';
-import { EntryStats, ErrorNotice, getShiftTitle } from '@/screens/shared';
+import {
+  EntryStats,
+  ErrorNotice,
+  getShiftTitle,
+  MAX_NOTE_LENGTH,
+} from '@/screens/shared';
 
 import { buildCheckOutSchema } from './checkOutSchema';
 import { explainRefusal } from './explanations';
-
-const MAX_NOTE_LENGTH = 2000;
 
 interface Props {
   /** The attempt to check out on site, without a note. */

@@ -25,5 +25,5 @@ export function Headline({
 
 const styles = StyleSheet.create({
   headline: { marginVertical: spacing.xs },
-  message: { alignSelf: 'center', maxWidth: 310 },
+  message: { alignSelf: 'center', maxWidth: 260 },
 });

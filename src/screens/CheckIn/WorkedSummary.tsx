@@ -44,7 +44,7 @@ export function WorkedSummary({
         <IconTile icon={CheckCheck} size="large" tone="positive" />
       </ProgressRing>
       <Headline
-        message="Your time is saved. You’ll find it under Hours."
+        message="Your time is saved under Hours."
         title="You’re checked out"
       />
       <Card>

@@ -10,7 +10,7 @@ import type { IconComponent } from '@/components';
 import { getErrorMessage, isApiError, type Schema } from '@/data';
 import type { CheckInRefusal } from '@/hooks/shifts';
 import type { PositionFailure } from '@/platform';
-import { formatDateTime, formatDistance } from '@/utils';
+import { formatDate, formatDistance, formatTime } from '@/utils';
 
 export interface Explanation {
   icon?: IconComponent;
@@ -114,7 +114,7 @@ export function explainRefusal(
     case 'too_early': {
       return {
         icon: Clock,
-        message: `Check-in opens: ${formatDateTime(shift.checkInOpensAt, timezone)}.`,
+        message: `Check-in opens at ${formatTime(shift.checkInOpensAt, timezone)} on ${formatDate(shift.checkInOpensAt, timezone, 'full')}.`,
         title: 'It’s too early to check in',
       };
     }

@@ -3,12 +3,18 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { DateTime } from 'luxon';
 import type { ReactElement, ReactNode } from 'react';
 
-import { EmptyState, ListCard, ListRow, NoticeBanner } from '@/components';
+import {
+  EmptyState,
+  ListCard,
+  ListRow,
+  NoticeBanner,
+  SectionHeader,
+} from '@/components';
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
 import { useOpenTab } from '@/navigation/useOpenTab';
 import { getShiftTitle } from '@/screens/shared';
-import { formatDateTime } from '@/utils';
+import { formatDate } from '@/utils';
 
 import { LaterShifts } from './LaterShifts';
 import { organizeSchedule } from './organizeSchedule';
@@ -41,7 +47,7 @@ export function OwnSchedule({
               navigation.navigate('CheckOut', { shiftId: shift.id }),
           }}
           key={shift.id}
-          message={`${getShiftTitle(shift)} (${formatDateTime(shift.startsAt, shift.location.timezone)}) can’t be paid until it has an end time.`}
+          message={`${getShiftTitle(shift)} on ${formatDate(shift.startsAt, shift.location.timezone, 'monthDay')} can’t be paid until it has an end time.`}
           title="You didn’t check out"
           tone="caution"
         />
@@ -72,12 +78,15 @@ function EmptySchedule(): ReactElement {
       title={title}
     />
   ) : (
-    <ListCard>
-      <ListRow
-        icon={CalendarDays}
-        subtitle="Shifts that you work yourself show up here."
-        title={title}
-      />
-    </ListCard>
+    <>
+      <SectionHeader title="Your shifts" />{' '}
+      <ListCard>
+        <ListRow
+          icon={CalendarDays}
+          subtitle="Shifts that you work yourself show up here."
+          title={title}
+        />
+      </ListCard>
+    </>
   );
 }

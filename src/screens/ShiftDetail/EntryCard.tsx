@@ -5,16 +5,17 @@ import type { ReactElement } from 'react';
 
 import { Column, IconTextRow, ListCard, ListRow } from '@/components';
 import type { ShiftWithEntry } from '@/hooks/shifts';
-import { EntryStats } from '@/screens/shared';
+import { EntryStats, FlagChips } from '@/screens/shared';
 
 export function EntryCard({ shift }: { shift: ShiftWithEntry }): ReactElement {
   const navigation = useNavigation();
-  const { note } = shift.timeEntry;
+  const { flags, note } = shift.timeEntry;
 
   return (
     <ListCard>
       <Column>
         <EntryStats shift={shift} />
+        {flags.length > 0 && <FlagChips flags={flags} />}
         {note ? <IconTextRow icon={StickyNote} text={note} /> : null}
       </Column>
       <ListRow

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Ticket from 'lucide-react-native/icons/ticket';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { DateTime } from 'luxon';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ListCard, ListRow, type ListRowProps } from '@/components';
 import type { Schema } from '@/data';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
 import { hasCheckInOpened, hasOpenEntry } from '@/hooks/shifts';
+import { ExcuseNoShowSheet, RemoveShiftSheet } from '@/screens/shared';
 
 const EDITABLE_STATUSES = new Set<Schema<'ShiftStatus'>>([
   'checked_in',
@@ -25,6 +28,7 @@ export function ManagerActions({ now, shift }: Props): null | ReactElement {
   const navigation = useNavigation();
   const { memberId, role } = useMembership();
   const canWrite = !useIsReadOnly();
+  const [openSheet, setOpenSheet] = useState<'excuse' | 'remove' | null>(null);
   const { bookingId, id: shiftId, status, timeEntry } = shift;
   const canWriteEntry =
     canWrite && (role === 'owner' || shift.memberId !== memberId);
@@ -57,14 +61,38 @@ export function ManagerActions({ now, shift }: Props): null | ReactElement {
         onPress: () => navigation.navigate('ShiftForm', { shiftId }),
         title: 'Edit shift',
       },
+    canWrite &&
+      status === 'no_show' && {
+        icon: UserCheck,
+        onPress: () => setOpenSheet('excuse'),
+        subtitle: 'Takes it off their record',
+        title: 'Excuse no-show',
+      },
+    canWrite &&
+      status === 'scheduled' && {
+        icon: UserMinus,
+        onPress: () => setOpenSheet('remove'),
+        title: 'Remove from shift',
+        tone: 'negative',
+      },
   ];
   const rows = candidates.filter((row) => row !== false);
+  const sheetProps = { onClose: () => setOpenSheet(null), shift };
 
   return rows.length === 0 ? null : (
-    <ListCard>
-      {rows.map((row) => (
-        <ListRow {...row} key={row.title} />
-      ))}
-    </ListCard>
+    <>
+      <ListCard>
+        {rows.map((row) => (
+          <ListRow {...row} key={row.title} />
+        ))}
+      </ListCard>
+      {openSheet === 'excuse' && <ExcuseNoShowSheet {...sheetProps} />}
+      {openSheet === 'remove' && (
+        <RemoveShiftSheet
+          {...sheetProps}
+          onRemoved={() => navigation.goBack()}
+        />
+      )}
+    </>
   );
 }

@@ -30,7 +30,7 @@ import {
   TrialBanner,
 } from '@/screens/shared';
 
-import { ContactCard } from './ContactCard';
+import { LeadCard, MemberCard } from './ContactCards';
 import { EntryCard } from './EntryCard';
 import { ManagerActions } from './ManagerActions';
 import { SummaryCard } from './SummaryCard';
@@ -71,8 +71,9 @@ export function ShiftDetailScreen({
         {(shift) => (
           <>
             <TrialBanner />
+            {!isOwn && <MemberCard shift={shift} />}
             <SummaryCard shift={shift} />
-            <ContactCard isOwn={isOwn} shift={shift} />
+            {isOwn && shift.lead && <LeadCard lead={shift.lead} />}
             {hasEntry(shift) && <EntryCard shift={shift} />}
             {role !== 'crew' && <ManagerActions now={now} shift={shift} />}
           </>

@@ -6,37 +6,38 @@ import type { Schema } from '@/data';
 import { CallButton } from '@/screens/shared';
 import { formatIdentifier } from '@/utils';
 
-interface Props {
-  isOwn: boolean;
-  shift: Schema<'Shift'>;
+export function LeadCard({
+  lead,
+}: {
+  lead: Schema<'LeadContact'>;
+}): ReactElement {
+  return (
+    <ListCard>
+      <ListRow
+        control={
+          <CallButton
+            accessibilityLabel="Call your lead"
+            label="Call"
+            phone={lead.phone}
+            size="compact"
+          />
+        }
+        leading={<Avatar name={lead.name} />}
+        subtitle="Your lead"
+        title={lead.name}
+      />
+    </ListCard>
+  );
 }
 
-/** The person to call about a shift: the lead for its member, and the member for a manager. */
-export function ContactCard({ isOwn, shift }: Props): null | ReactElement {
+export function MemberCard({
+  shift,
+}: {
+  shift: Schema<'Shift'>;
+}): ReactElement {
   const navigation = useNavigation();
-  const { lead, memberId, memberName, memberPhone } = shift;
+  const { memberId, memberName, memberPhone } = shift;
 
-  if (isOwn) {
-    return (
-      lead && (
-        <ListCard>
-          <ListRow
-            control={
-              <CallButton
-                accessibilityLabel="Call your lead"
-                label="Call"
-                phone={lead.phone}
-                size="compact"
-              />
-            }
-            leading={<Avatar name={lead.name} />}
-            subtitle="Your lead"
-            title={lead.name}
-          />
-        </ListCard>
-      )
-    );
-  }
   return (
     <ListCard>
       <Column gap="sm">
