@@ -90,6 +90,16 @@ export async function pickDateOrTime(page: Page, value: string): Promise<void> {
   await page.getByRole('button', { exact: true, name: 'Done' }).last().click();
 }
 
+/** Opens the date or time field `label`, such as "Start date", and picks `value`. */
+export async function pickFieldValue(
+  page: Page,
+  label: string,
+  value: string,
+): Promise<void> {
+  await page.getByRole('button', { name: `${label}:` }).click();
+  await pickDateOrTime(page, value);
+}
+
 /** Answers the file picker that `openPicker` opens. */
 export async function pickFile(
   page: Page,
