@@ -8,8 +8,8 @@ import {
   AppText,
   Button,
   DateField,
-  FormSkeleton,
   ListCard,
+  ListSkeleton,
   NoticeBanner,
   QueryContent,
   RadioRow,
@@ -120,7 +120,10 @@ export function PayScheduleScreen({
       title="Pay schedule"
     >
       <TrialBanner />
-      <QueryContent query={query} skeleton={<FormSkeleton />}>
+      <QueryContent
+        query={query}
+        skeleton={<ListSkeleton count={4} leading="none" />}
+      >
         {() => (
           <>
             <SectionHeader title="How often you pay" />

@@ -9,6 +9,11 @@ type Props = { member: Schema<'PayrollMember'>; onPress: () => void };
 
 export function PayrollMemberRow({ member, onPress }: Props): ReactElement {
   const membership = useMembership();
+  const hours = joinDetails(
+    formatDuration(member.actualMinutes),
+    formatCount(member.entryCount, 'shift'),
+    !member.active && 'Deactivated',
+  );
   const warning = joinDetails(
     member.overtimeMinutes > 0 &&
       `${formatDuration(member.overtimeMinutes)} overtime`,
@@ -20,11 +25,7 @@ export function PayrollMemberRow({ member, onPress }: Props): ReactElement {
     <ListRow
       leading={<Avatar name={member.displayName} />}
       onPress={onPress}
-      subtitle={joinDetails(
-        formatDuration(member.actualMinutes),
-        warning || formatCount(member.entryCount, 'shift'),
-        !member.active && 'Deactivated',
-      )}
+      subtitle={warning ? `${hours}\n${warning}` : hours}
       subtitleTone={warning ? 'caution' : 'muted'}
       title={member.displayName}
       trailing={

@@ -13,7 +13,7 @@ import {
 } from './chartModel';
 
 export const CHART_HEIGHT = 184;
-export const SCHEDULED_LABOR_OPACITY = 0.4;
+export const SCHEDULED_LABOR_OPACITY = 0.55;
 
 const PLOT_TOP = 8;
 const PLOT_BOTTOM = CHART_HEIGHT - 24;
@@ -96,7 +96,7 @@ export function ChartPlot({
       <Rect
         fill={fill}
         height={height}
-        rx={Math.min(3, barWidth / 2)}
+        rx={Math.min(3, barWidth / 4)}
         width={barWidth}
         x={x}
         y={amountMinor > 0 ? zeroY - height : zeroY}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { applyOpacity, useTheme } from '@/assets/theme';
 import {
+  AppText,
   Card,
   Column,
   HeroFigure,
@@ -15,7 +16,7 @@ import {
 } from '@/components';
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
-import { formatMoney, formatNumber } from '@/utils';
+import { formatMoney, formatNumber, getToday } from '@/utils';
 
 import { CHART_HEIGHT, SCHEDULED_LABOR_OPACITY } from './ChartPlot';
 import { ProfitChart } from './ProfitChart';
@@ -28,6 +29,10 @@ export function ReportSummary({ report }: Props): ReactElement {
   const membership = useMembership();
   const { laborMinor, profitMinor, revenueMinor, scheduledLaborMinor } = report;
   const expectedProfitMinor = profitMinor - scheduledLaborMinor;
+  const today = getToday(membership.timezone);
+  const hasUpcomingRevenue = report.dailyTotals.some(
+    (day) => day.date > today && day.revenueMinor > 0,
+  );
 
   return (
     <Card>
@@ -66,6 +71,11 @@ export function ReportSummary({ report }: Props): ReactElement {
           />
         </Row>
       )}
+      {hasUpcomingRevenue && (
+        <AppText tone="muted" variant="caption">
+          Includes upcoming bookings. Those without crew yet have no labor.
+        </AppText>
+      )}
       {hasAmounts(report) && (
         <ProfitChart
           currencyFormat={membership}
@@ -76,22 +86,28 @@ export function ReportSummary({ report }: Props): ReactElement {
   );
 }
 
-function MarginChip({
-  report: { profitMinor, revenueMinor },
-}: Props): null | ReactElement {
-  if (profitMinor < 0) {
-    return <StatusChip icon={TrendingDown} label="Loss" tone="negative" />;
+/** The margin counts scheduled labor, so that work that is still ahead does not inflate it. */
+function MarginChip({ report }: Props): null | ReactElement {
+  const { profitMinor, revenueMinor, scheduledLaborMinor } = report;
+  const expectedProfitMinor = profitMinor - scheduledLaborMinor;
+  const isExpected = scheduledLaborMinor > 0;
+  if (expectedProfitMinor < 0) {
+    return (
+      <StatusChip
+        icon={TrendingDown}
+        label={isExpected ? 'Loss expected' : 'Loss'}
+        tone="negative"
+      />
+    );
   }
   if (revenueMinor === 0) {
     return null;
   }
-  const percent = Math.round((100 * profitMinor) / revenueMinor);
-  return (
-    <StatusChip
-      icon={TrendingUp}
-      label={`${formatNumber(percent)}% margin`}
-      tone="positive"
-    />
+  const margin = `${formatNumber(Math.round((100 * expectedProfitMinor) / revenueMinor))}% margin`;
+  return isExpected ? (
+    <StatusChip label={`${margin} expected`} tone="accent" />
+  ) : (
+    <StatusChip icon={TrendingUp} label={margin} tone="positive" />
   );
 }
 

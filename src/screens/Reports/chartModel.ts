@@ -27,7 +27,7 @@ const MAX_DAY_COUNTS = [
   ['month', 750],
 ] as const;
 
-const TARGET_INTERVAL_COUNT = 4;
+const MAX_INTERVAL_COUNT = 5;
 
 export function chooseBucketUnit(dayCount: number): BucketUnit {
   return (
@@ -58,7 +58,7 @@ export function buildBuckets(
   return buckets;
 }
 
-/** Covers every bar, with ticks at 1, 2 or 5 times a power of ten. A loss extends it below zero. */
+/** Spans the bars exactly, with ticks at 1, 2 or 5 times a power of ten. A loss extends it below zero. */
 export function buildValueAxis(
   buckets: readonly Bucket[],
   currencyDigits: number,
@@ -72,23 +72,19 @@ export function buildValueAxis(
     ]),
   );
   const lowest = Math.min(0, ...buckets.map((bucket) => bucket.profitMinor));
-  const minStep = Math.max(
-    majorUnit,
-    (highest - lowest) / TARGET_INTERVAL_COUNT,
-  );
+  const minStep = Math.max(majorUnit, (highest - lowest) / MAX_INTERVAL_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const step =
     ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10) *
     magnitude;
 
-  // A loss of less than one step gets room below zero, and no tick of its own.
   const firstIndex = Math.ceil(lowest / step);
-  const lastIndex = Math.ceil(highest / step);
+  const lastIndex = Math.floor(highest / step);
   const ticks = Array.from(
     { length: lastIndex - firstIndex + 1 },
     (_, index) => (firstIndex + index) * step,
   );
-  return { max: lastIndex * step, min: lowest, ticks };
+  return { max: highest, min: lowest, ticks };
 }
 
 export function formatBucketTitle(bucket: Bucket, unit: BucketUnit): string {

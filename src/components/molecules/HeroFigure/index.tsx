@@ -15,7 +15,7 @@ export function HeroFigure({ chip, label, tone, value }: Props): ReactElement {
   const fitsHeroSize = value.length * WIDTH_PER_CHARACTER * fontScale <= width;
 
   return (
-    <Column gap="none">
+    <Column gap="xs">
       <Row gap="sm" justify="space-between" wrap>
         <AppText tone="muted" variant="overline">
           {label}
