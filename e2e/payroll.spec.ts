@@ -5,8 +5,10 @@ import {
   createOrganization,
   expect,
   failRequests,
+  fillField,
   getTimeAfter,
   lockPayPeriod,
+  pressButton,
   readDevice,
   recordWork,
   test,
@@ -83,9 +85,33 @@ test('an open entry blocks the lock and leads to its timesheet row', async ({
     .getByRole('button', { name: /Bell gala.*Not checked out/ })
     .click();
 
-  await expect(
-    page.getByRole('button', { name: /check-out|end time|Edit times/i }).last(),
-  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Edit times' })).toBeVisible();
+});
+
+test('a missing rate leads to the member, and setting it prices the hours', async ({
+  openApp,
+  server,
+}) => {
+  const { owner, work } = await createPayroll(server);
+  await recordWork(owner, {
+    ...work,
+    memberId: owner.memberId,
+    minutes: 60,
+    startsAt: '2027-06-10T17:00',
+  });
+  const page = await openApp(owner, { screen: ['Payroll'] });
+
+  await pressButton(page, /1 shift without a rate/);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Olivia Owner' })
+    .click();
+  await pressButton(page, /Hourly rate/);
+  await fillField(page, 'Hourly rate', '30');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByLabel('Total pay: $120.00')).toBeVisible();
 });
 
 test('unapproved hours lead to the timesheets of the period', async ({

@@ -11,6 +11,7 @@ import {
   findPayPeriodId,
   getTimeAfter,
   lockPayPeriod,
+  pressButton,
   recordWork,
   setOffline,
   signInAs,
@@ -53,10 +54,6 @@ async function createIrregularPayroll(server: DevApi) {
   };
 }
 
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
-
 async function waitForText(page: Page, text: RegExp | string): Promise<void> {
   await expect(page.getByText(text).last()).toBeVisible();
 }
@@ -68,7 +65,7 @@ test('payroll, current period', async ({ openApp, server }) => {
   await waitForText(page, 'Before you lock');
   await captureScreen(page, 'current');
 
-  await pressButton(page, 'Choose pay period');
+  await pressButton(page, /^Choose pay period/);
   await captureScreen(page, 'period-picker');
 });
 
@@ -94,10 +91,8 @@ test('payroll, locked period', async ({ openApp, server }) => {
   await captureScreen(page, 'locked');
 
   await pressButton(page, 'Unlock');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { exact: true, name: 'Unlock' })
-    .click();
+  await waitForText(page, 'Reason');
+  await pressButton(page, 'Unlock');
   await captureScreen(page, 'unlock');
 });
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from '@/assets/theme';
-import { BottomSheet, ListRow, NoticeBanner } from '@/components';
+import { BottomSheet, Column, ListRow, NoticeBanner } from '@/components';
 import type { Schema } from '@/data';
 import { downloadGustoCsv, downloadPayrollCsv } from '@/data/services/payroll';
 import { useShareExport } from '@/hooks/useShareExport';
@@ -48,30 +48,32 @@ export function ExportSheet({ onClose, period }: Props): ReactElement {
           tone="caution"
         />
       )}
-      {FORMATS.map(({ download, prefix, ...rowProps }) => {
-        const fileName = formatExportName(prefix, period);
-        // This sheet closes last: iOS dismisses a share sheet with the modal that presents it.
-        const shareFile = (): void =>
-          mutate(
-            { download: () => download(period.id), fileName },
-            { onSettled: onClose },
+      <Column gap="lg">
+        {FORMATS.map(({ download, prefix, ...rowProps }) => {
+          const fileName = formatExportName(prefix, period);
+          // This sheet closes last: iOS dismisses a share sheet with the modal that presents it.
+          const shareFile = (): void =>
+            mutate(
+              { download: () => download(period.id), fileName },
+              { onSettled: onClose },
+            );
+          return (
+            <ListRow
+              {...rowProps}
+              control={
+                isPending && variables.fileName === fileName ? (
+                  <ActivityIndicator
+                    aria-label="Exporting"
+                    color={colors.accent}
+                  />
+                ) : undefined
+              }
+              key={prefix}
+              onPress={isPending ? undefined : shareFile}
+            />
           );
-        return (
-          <ListRow
-            {...rowProps}
-            control={
-              isPending && variables.fileName === fileName ? (
-                <ActivityIndicator
-                  aria-label="Exporting"
-                  color={colors.accent}
-                />
-              ) : undefined
-            }
-            key={prefix}
-            onPress={isPending ? undefined : shareFile}
-          />
-        );
-      })}
+        })}
+      </Column>
     </BottomSheet>
   );
 }

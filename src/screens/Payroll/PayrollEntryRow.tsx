@@ -14,12 +14,11 @@ import {
 } from '@/components';
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
+import { formatEntryTimes, getEventTitle } from '@/screens/shared';
 import {
   formatDate,
   formatDuration,
   formatMoney,
-  formatTime,
-  formatTimeRange,
   joinDetails,
   MISSING_VALUE,
   splitInstant,
@@ -31,14 +30,8 @@ type Props = { entry: PayrollEntry; onPress: () => void };
 
 export function PayrollEntryRow({ entry, onPress }: Props): ReactElement {
   const membership = useMembership();
-  const {
-    actualMinutes,
-    checkInAt,
-    checkOutAt,
-    hourlyRateMinor,
-    payMinor,
-    timezone,
-  } = entry;
+  const { actualMinutes, checkInAt, hourlyRateMinor, payMinor, timezone } =
+    entry;
   const isDeferred =
     splitInstant(checkInAt, membership.timezone).date < entry.accountingDate;
 
@@ -49,7 +42,7 @@ export function PayrollEntryRow({ entry, onPress }: Props): ReactElement {
         <Column fill gap="xs">
           <Row align="flex-start" gap="sm">
             <AppText fill numberOfLines={2} variant="bodyStrong">
-              {entry.clientName ?? entry.locationName}
+              {getEventTitle(entry)}
             </AppText>
             <AppText tabular variant="bodyStrong">
               {payMinor === null
@@ -58,9 +51,7 @@ export function PayrollEntryRow({ entry, onPress }: Props): ReactElement {
             </AppText>
           </Row>
           <AppText tone="muted" variant="caption">
-            {checkOutAt === null
-              ? `In at ${formatTime(checkInAt, timezone)}`
-              : formatTimeRange(checkInAt, checkOutAt, timezone)}
+            {formatEntryTimes(entry, timezone)}
           </AppText>
           <Row gap="xs" justify="space-between" wrap>
             <AppText

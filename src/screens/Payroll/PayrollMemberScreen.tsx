@@ -146,7 +146,7 @@ function WorkweekHeader({ workweek }: { workweek: Workweek }): ReactElement {
   const { overtimeMinutes, regularMinutes } = workweek;
 
   return (
-    <Row gap="xs" justify="space-between" wrap>
+    <Row gap="sm" justify="space-between" wrap>
       <AppText role="heading" variant="heading">
         {formatPeriod(workweek)}
       </AppText>

@@ -124,15 +124,17 @@ export function PayrollScreen({
                 selectedPeriod={period}
               />
             )}
-            {isCurrentPeriod && previousPeriod?.locked === false && (
-              <NoticeBanner
-                action={{
-                  label: 'Review it',
-                  onPress: () => setSelectedDate(previousPeriod.startDate),
-                }}
-                message={`${formatPeriod(previousPeriod)} has ended and isn’t locked.`}
-              />
-            )}
+            {isCurrentPeriod &&
+              !isReadOnly &&
+              previousPeriod?.locked === false && (
+                <NoticeBanner
+                  action={{
+                    label: 'Review it',
+                    onPress: () => setSelectedDate(previousPeriod.startDate),
+                  }}
+                  message={`${formatPeriod(previousPeriod)} has ended and isn’t locked.`}
+                />
+              )}
             {payroll && (
               <PayrollSummary
                 label="Total pay"

@@ -6,9 +6,7 @@ import { z } from 'zod';
 import { AppText, FormSheet, showToast, TextField } from '@/components';
 import { getErrorMessage, type Schema } from '@/data';
 import { useUnlockPayPeriod } from '@/hooks/payroll';
-import { formatPeriod } from '@/screens/shared';
-
-const MAX_NOTE_LENGTH = 2000;
+import { formatPeriod, MAX_NOTE_LENGTH } from '@/screens/shared';
 
 const schema = z.object({
   note: z.string().trim().min(1, 'Say why you’re unlocking it.'),
