@@ -137,7 +137,7 @@ test('a row in a locked period offers no edit', async ({ openApp, server }) => {
   await expect(getButton(page, 'Edit times')).toBeHidden();
 });
 
-test('a lead adds the times of a member whose phone died', async ({
+test('a lead adds and approves the times of a member whose phone died', async ({
   openApp,
   server,
 }) => {
@@ -153,8 +153,9 @@ test('a lead adds the times of a member whose phone died', async ({
   await pressButton(page, 'Save');
 
   await expect(page.getByText('Lee added the times')).toBeVisible();
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Approve Casey Crew');
   await expect(page.getByText('4 h worked · $80 in pay')).toBeVisible();
+  await expect(page.getByTestId('timesheet-row')).toContainText('Approved');
 });
 
 test('an entry added during the shift stays open', async ({

@@ -9,7 +9,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    flags::{EntryTimes, compute_flags},
+    flags::compute_flags,
     guards::{
         lock_editable_entry, lock_editable_shift, require_no_overlap, require_unlocked_date,
         require_version, validate_times,
@@ -20,10 +20,10 @@ use crate::{
     audit::{AuditAction, AuditChange, record_changes},
     enums::{FlagKind, ShiftStatus},
     error::{ApiError, ApiResult, ErrorCode},
-    events::{Change, Topic, publish_change},
+    events::publish_change,
     http::{Json, Path},
     notifications::{NotificationKind, notify_shift_change},
-    shifts::{Shift, TimeEntry, load_shift, timing::get_status_with_entry},
+    shifts::{Shift, TimeEntry, describe_change, load_shift, timing::get_status_with_entry},
     time_zones::get_local_date,
     values::{BoundedTimestamp, LongText},
 };
@@ -180,13 +180,7 @@ fn compute_edited_flags(
     if check_out_at.is_some() {
         recorded_flags.retain(|&flag| flag != FlagKind::MissingCheckout);
     }
-    let times = EntryTimes {
-        starts_at: shift.starts_at,
-        ends_at: shift.ends_at,
-        contracted_minutes: shift.contracted_minutes,
-        check_in_at,
-        check_out_at,
-    };
+    let times = shift.get_entry_times(check_in_at, check_out_at);
     compute_flags(&times, &recorded_flags)
 }
 
@@ -199,9 +193,10 @@ async fn record_write(
     previous: Option<&TimeEntry>,
     note: &str,
 ) -> ApiResult<TimeEntry> {
-    let shift = load_shift(db, caller, shift_id).await?;
+    let mut shift = load_shift(db, caller, shift_id).await?;
     let entry = shift
         .time_entry
+        .take()
         .ok_or_else(|| ApiError::internal(format!("shift {shift_id} has no time entry")))?;
     let status = get_status_with_entry(
         shift.status,
@@ -227,10 +222,7 @@ async fn record_write(
     if shift.member_id != caller.member_id {
         notify_shift_change(db, NotificationKind::HoursEdited, &[shift_id], caller.now).await?;
     }
-    let change = Change::new(caller.organization_id, Topic::Shifts)
-        .with_location(shift.location_id)
-        .with_member(shift.member_id);
-    publish_change(db, change).await?;
+    publish_change(db, describe_change(caller, &shift)).await?;
     Ok(entry)
 }
 

@@ -136,9 +136,9 @@ async fn list_shift_ids(
                   display_name AS "member_name!", shift_id AS "shift_id!"
            FROM (
                SELECT coalesce(bookings.starts_at, listed.starts_at) AS event_starts_at,
-                      coalesce(booking_id, shift_id) AS event_id, display_name, shift_id
+                      coalesce(booking_id, shift_id) AS event_id, shift_id,
+                      (SELECT display_name FROM members WHERE id = listed.member_id) AS display_name
                FROM list_timesheet_rows($1, $2, $3, $4, $5, $6, $7, $8, $9) AS listed
-               JOIN members ON members.id = listed.member_id
                LEFT JOIN bookings ON bookings.id = listed.booking_id
                WHERE (is_flagged OR NOT $10) AND (is_unapproved OR NOT $11)
            ) AS keys
@@ -187,7 +187,8 @@ async fn load_totals(
                   count(*) FILTER (WHERE is_flagged) AS "flagged_count!",
                   count(*) FILTER (WHERE is_unapproved) AS "unapproved_count!",
                   count(*) FILTER (
-                      WHERE is_unapproved AND NOT is_flagged AND members.role = ANY($10)
+                      WHERE is_unapproved AND NOT is_flagged
+                        AND (SELECT role FROM members WHERE id = listed.member_id) = ANY($10)
                         AND NOT EXISTS (
                             SELECT FROM pay_periods
                             WHERE organization_id = $1 AND locked AND accounting_date BETWEEN start_date AND end_date
@@ -196,8 +197,7 @@ async fn load_totals(
                   coalesce(sum(contracted_minutes), 0) AS "contracted_minutes!",
                   coalesce(sum(actual_minutes), 0) AS "actual_minutes!",
                   coalesce(sum(pay_minor), 0)::bigint AS "pay_minor!"
-           FROM list_timesheet_rows($1, $2, $3, $4, $5, $6, $7, $8, $9) AS listed
-           JOIN members ON members.id = listed.member_id"#,
+           FROM list_timesheet_rows($1, $2, $3, $4, $5, $6, $7, $8, $9) AS listed"#,
         selection.organization_id,
         selection.location_ids,
         selection.member_id,

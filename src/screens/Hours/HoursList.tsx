@@ -43,7 +43,7 @@ export function HoursList({ onRefresh, period }: Props): ReactElement {
       empty={
         <EmptyState
           icon={Clock}
-          message="Shifts appear here after you check in. Earlier ones are under the arrow above."
+          message="Each shift you work appears here with its pay."
           title="No hours in this period"
         />
       }
@@ -105,7 +105,7 @@ function TotalsCard({
       />
       <Row>
         <Stat label="Worked" value={formatDuration(totals.actualMinutes)} />
-        <Stat label="Shifts" value={formatNumber(totals.rowCount)} />
+        <Stat label="Contracted" value={formatDuration(totals.contractedMinutes)} />
       </Row>
       <AppText tone="muted" variant="caption">
         Before tax and any overtime premium.

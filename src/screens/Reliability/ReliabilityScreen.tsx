@@ -41,7 +41,7 @@ export function ReliabilityScreen({
           shiftCount === 0 ? (
             <EmptyState
               icon={History}
-              message="The score appears after the first finished shift."
+              message="The first finished shift starts the score."
               title="No shifts in the last 90 days"
             />
           ) : (

@@ -26,8 +26,7 @@ export function ScoreSummary({
           </AppText>
         </ProgressRing>
         <AppText align="center" tone="muted" variant="caption">
-          A shift on time counts in full, one more than 10 minutes late counts
-          half, and a no-show counts nothing.
+          On time earns full credit, over 10 minutes late earns half, and a no-show earns none.
         </AppText>
       </Card>
       {score !== null && (

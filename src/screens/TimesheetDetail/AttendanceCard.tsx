@@ -1,7 +1,7 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
+import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import type { ReactElement } from 'react';
 
 import { ListCard, ListRow, SectionHeader } from '@/components';
@@ -17,7 +17,7 @@ export function AttendanceCard({
     return (
       <ListCard>
         <ListRow
-          icon={SmartphoneNfc}
+          icon={BatteryWarning}
           subtitle={
             canEdit
               ? 'If they were there with a dead phone or no signal, add their times.'

@@ -68,7 +68,7 @@ function explainFlag(
     case 'outside_checkout': {
       return entry.checkOutDistanceM === null
         ? 'Checked out without a position.'
-        : `The check-out wasn’t confirmed on site: ${formatDistance(entry.checkOutDistanceM)} from the pin.`;
+        : `The phone was about ${formatDistance(entry.checkOutDistanceM)} from the pin.`;
     }
     case 'over_hours': {
       const minutes = (row.actualMinutes ?? 0) - row.contractedMinutes;

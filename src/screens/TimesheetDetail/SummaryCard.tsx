@@ -1,5 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 
 import {
@@ -9,7 +10,7 @@ import {
   DetailRow,
   Divider,
   IconTextRow,
-  ListRow,
+  Row,
 } from '@/components';
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
@@ -31,12 +32,16 @@ export function SummaryCard({ row }: Props): ReactElement {
 
   return (
     <Card>
-      <ListRow
-        leading={<Avatar name={row.memberName} />}
-        subtitle={row.clientName ?? 'No booking'}
-        title={row.memberName}
-        trailing={<RowStateChip row={row} />}
-      />
+      <Row>
+        <Avatar name={row.memberName} />
+        <Row fill gap="sm" justify="space-between" wrap>
+          <AppText role="heading" variant="heading">
+            {row.memberName}
+          </AppText>
+          <RowStateChip row={row} />
+        </Row>
+      </Row>
+      {row.clientName !== null && <IconTextRow icon={Ticket} text={row.clientName} />}
       <IconTextRow
         icon={Calendar}
         text={`${formatRelativeDate(startsAt, timezone, 'short')}, ${formatTimeRange(startsAt, endsAt, timezone)}`}

@@ -7,6 +7,7 @@ import {
   Button,
   CardSkeleton,
   QueryContent,
+  Row,
   showToast,
   StackScreen,
 } from '@/components';
@@ -62,7 +63,16 @@ function RowActions({ row }: { row: Schema<'TimesheetRow'> }): ReactElement {
   }
 
   return (
-    <>
+    <Row wrap>
+      <Button
+        fill
+        icon={row.timeEntry ? Pencil : Plus}
+        label={row.timeEntry ? 'Edit times' : 'Add times'}
+        onPress={() =>
+          navigation.navigate('TimeEntryForm', { shiftId: row.shiftId })
+        }
+        variant={row.actualMinutes === null ? 'primary' : 'secondary'}
+      />
       {entry && (
         <ApproveButton
           entry={entry}
@@ -71,14 +81,6 @@ function RowActions({ row }: { row: Schema<'TimesheetRow'> }): ReactElement {
           placement="footer"
         />
       )}
-      <Button
-        icon={row.timeEntry ? Pencil : Plus}
-        label={row.timeEntry ? 'Edit times' : 'Add times'}
-        onPress={() =>
-          navigation.navigate('TimeEntryForm', { shiftId: row.shiftId })
-        }
-        variant={row.actualMinutes === null ? 'primary' : 'secondary'}
-      />
-    </>
+    </Row>
   );
 }

@@ -41,7 +41,7 @@ export function ApproveButton({
       onPress={approveEntry}
       {...(placement === 'row'
         ? { size: 'compact', variant: 'secondary' }
-        : { icon: Check })}
+        : { fill: true, icon: Check })}
     />
   );
 }
