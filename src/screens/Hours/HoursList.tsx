@@ -105,7 +105,10 @@ function TotalsCard({
       />
       <Row>
         <Stat label="Worked" value={formatDuration(totals.actualMinutes)} />
-        <Stat label="Contracted" value={formatDuration(totals.contractedMinutes)} />
+        <Stat
+          label="Contracted"
+          value={formatDuration(totals.contractedMinutes)}
+        />
       </Row>
       <AppText tone="muted" variant="caption">
         Before tax and any overtime premium.

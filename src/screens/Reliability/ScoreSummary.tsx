@@ -26,7 +26,8 @@ export function ScoreSummary({
           </AppText>
         </ProgressRing>
         <AppText align="center" tone="muted" variant="caption">
-          On time earns full credit, over 10 minutes late earns half, and a no-show earns none.
+          On time earns full credit, over 10 minutes late earns half, and a
+          no-show earns none.
         </AppText>
       </Card>
       {score !== null && (

@@ -1,7 +1,7 @@
+import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import type { ReactElement } from 'react';
 
 import { ListCard, ListRow, SectionHeader } from '@/components';

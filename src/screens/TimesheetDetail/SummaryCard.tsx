@@ -41,7 +41,9 @@ export function SummaryCard({ row }: Props): ReactElement {
           <RowStateChip row={row} />
         </Row>
       </Row>
-      {row.clientName !== null && <IconTextRow icon={Ticket} text={row.clientName} />}
+      {row.clientName !== null && (
+        <IconTextRow icon={Ticket} text={row.clientName} />
+      )}
       <IconTextRow
         icon={Calendar}
         text={`${formatRelativeDate(startsAt, timezone, 'short')}, ${formatTimeRange(startsAt, endsAt, timezone)}`}

@@ -55,7 +55,7 @@ test('an added check-out has no previous time', () => {
 });
 
 test('a repricing lists both rates', () => {
-  expect(describeEdit({ hourlyRateMinor: 0 }, { hourlyRateMinor: 2250 })).toEqual(
-    ['$0 → $22.50 an hour'],
-  );
+  expect(
+    describeEdit({ hourlyRateMinor: 0 }, { hourlyRateMinor: 2250 }),
+  ).toEqual(['$0 → $22.50 an hour']);
 });

@@ -3,12 +3,10 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
 import {
-  buildDateRangePresets,
   DateRangeSheet,
   IconButton,
   SegmentedControl,
   TabScreen,
-  type DateRangePreset,
   type Option,
 } from '@/components';
 import type { Schema } from '@/data';
@@ -17,16 +15,11 @@ import { useIsReadOnly, useMembership } from '@/hooks/session';
 import { useTimesheet, type TimesheetFilter } from '@/hooks/timesheets';
 import { useShareExport } from '@/hooks/useShareExport';
 import type { ScreenProps } from '@/navigation/types';
-import {
-  formatDateRange,
-  formatNumber,
-  getCalendarRange,
-  getToday,
-  joinDetails,
-} from '@/utils';
+import { formatDateRange, formatNumber, joinDetails } from '@/utils';
 
 import { ApproveAllButton, OpenPayrollButton } from './FooterButtons';
 import { TimesheetList } from './TimesheetList';
+import { useRangePresets } from './useRangePresets';
 
 /** The API's limit on a range. */
 const MAX_DAY_COUNT = 3660;
@@ -35,12 +28,13 @@ export function TimesheetsScreen({
   navigation,
   route,
 }: ScreenProps<'Timesheets'>): ReactElement {
-  const { role, timezone } = useMembership();
+  const { role } = useMembership();
   const isReadOnly = useIsReadOnly();
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const csvExport = useShareExport();
 
-  const defaultPreset = buildDefaultPreset(timezone);
+  const presets = useRangePresets();
+  const [defaultPreset] = presets;
   const filter = route.params?.filter ?? 'all';
   const range = {
     from: route.params?.from ?? defaultPreset.range.from,
@@ -112,24 +106,12 @@ export function TimesheetsScreen({
         maxDayCount={MAX_DAY_COUNT}
         onChange={(value) => navigation.setParams(value)}
         onClose={() => setIsChoosingRange(false)}
-        presets={[defaultPreset, ...buildDateRangePresets(timezone)]}
+        presets={presets}
         value={range}
         visible={isChoosingRange}
       />
     </TabScreen>
   );
-}
-
-/** Includes the latest weekend on every day of the week. */
-function buildDefaultPreset(timeZone: string): DateRangePreset {
-  const today = getToday(timeZone);
-  return {
-    label: 'This week and last',
-    range: {
-      from: getCalendarRange('week', today, -1).from,
-      to: getCalendarRange('week', today).to,
-    },
-  };
 }
 
 function buildFilterOptions(
