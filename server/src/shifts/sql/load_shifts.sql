@@ -43,7 +43,9 @@ LEFT JOIN LATERAL (
     ORDER BY manager.role, manager.location_ids IS NULL, manager.id
     LIMIT 1
 ) AS lead ON true
--- The subquery hides the array's length from the planner, which then reuses one generic plan.
+-- Subqueries hide the arrays' lengths from the planner, which then reuses one generic plan.
+-- Planning this statement takes longer than running it.
 WHERE shifts.id = ANY((SELECT $1::uuid[])::uuid[]) AND shifts.organization_id = $2
-  AND (shifts.member_id = $3 OR $4::uuid[] IS NULL OR shifts.location_id = ANY($4))
+  AND (shifts.member_id = $3 OR (SELECT $4::uuid[]) IS NULL
+       OR shifts.location_id = ANY((SELECT $4)::uuid[]))
 ORDER BY shifts.starts_at, shifts.id
