@@ -131,7 +131,10 @@ test('find cover, a no-show of the demo company', async ({
   const page = await openApp(await signInAs(server, 'owner'), {
     screen: ['Board'],
   });
-  await pressButton(page, /^Find cover/);
+  await page
+    .getByRole('button', { name: /^Find cover/ })
+    .first()
+    .click();
   await expect(getVisibleText(page, 'best match first')).toBeVisible();
   await captureScreen(page, 'cover');
 

@@ -30,8 +30,8 @@ import {
 } from '@/screens/Crew';
 import { FindCoverScreen } from '@/screens/FindCover';
 import { HomeScreen } from '@/screens/Home';
-import { BookingImportScreen, ImportSettingsScreen } from '@/screens/Import';
 import { HoursScreen } from '@/screens/Hours';
+import { BookingImportScreen, ImportSettingsScreen } from '@/screens/Import';
 import { InboxScreen } from '@/screens/Inbox';
 import { LocationFormScreen, LocationsScreen } from '@/screens/Locations';
 import { MoreScreen } from '@/screens/More';

@@ -16,13 +16,8 @@ import {
 import { createId, getErrorMessage, getServerNow, type Schema } from '@/data';
 import { useCreateShift, useCrewOptions } from '@/hooks/assignments';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
-import { TrialBanner } from '@/screens/shared';
-import {
-  joinDetails,
-  matchesSearch,
-  parseDateTime,
-  toIsoInstant,
-} from '@/utils';
+import { getShiftTimes, TrialBanner } from '@/screens/shared';
+import { joinDetails, matchesSearch, toIsoInstant } from '@/utils';
 
 import { AssignmentSheet, type ShiftPhase } from './AssignmentSheet';
 import { CrewOptionRow } from './CrewOptionRow';
@@ -46,12 +41,7 @@ export function CrewPicker({ booking, organization }: Props): ReactElement {
   const navigation = useNavigation();
   const { role } = useMembership();
   const isReadOnly = useIsReadOnly();
-  const shiftStart = parseDateTime(booking.startsAt).minus({
-    minutes: organization.setupMinutes,
-  });
-  const shiftEnd = parseDateTime(booking.endsAt).plus({
-    minutes: organization.teardownMinutes,
-  });
+  const { shiftEnd, shiftStart } = getShiftTimes(booking, organization);
 
   function getPhase(time = getServerNow()): ShiftPhase {
     if (time >= shiftEnd) {

@@ -59,14 +59,7 @@ export function UnfilledSeatsRow({
 }: UnfilledSeatsProps): ReactElement {
   return (
     <ListRow
-      leading={<EmptySeat tone="caution" />}
-      subtitle={seats.reason}
-      title={joinDetails(
-        'Needs crew',
-        seats.seatCount > 1 && formatCount(seats.seatCount, 'seat'),
-      )}
-      tone="caution"
-      trailing={
+      control={
         onSuggest && seats.eligibleCount > 0 ? (
           <Button
             label="Suggest"
@@ -76,6 +69,13 @@ export function UnfilledSeatsRow({
           />
         ) : undefined
       }
+      leading={<EmptySeat tone="caution" />}
+      subtitle={seats.reason}
+      title={joinDetails(
+        'Needs crew',
+        seats.seatCount > 1 && formatCount(seats.seatCount, 'seat'),
+      )}
+      tone="caution"
     />
   );
 }

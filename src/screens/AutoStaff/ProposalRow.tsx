@@ -28,7 +28,7 @@ const DECISIONS = {
 type Props = { disabled: boolean; item: ProposalItem; onSwap: () => void };
 
 export function ProposalRow({ disabled, item, onSwap }: Props): ReactElement {
-  const { booking, conflict, displayName, proposal } = item;
+  const { booking, canSwap, conflict, displayName, proposal } = item;
   const [isExpanded, setIsExpanded] = useState(false);
   const update = useUpdateProposal(proposal.id);
   const isAccepted = proposal.state === 'accepted' && !conflict;
@@ -60,11 +60,11 @@ export function ProposalRow({ disabled, item, onSwap }: Props): ReactElement {
   if (proposal.state === 'rejected') {
     return (
       <ListRow
+        control={renderDecision('proposed')}
         leading={<Avatar name={displayName} />}
         subtitle="Rejected"
         subtitleTone="negative"
         title={displayName}
-        trailing={renderDecision('proposed')}
       />
     );
   }
@@ -87,7 +87,7 @@ export function ProposalRow({ disabled, item, onSwap }: Props): ReactElement {
       {(!isAccepted || isExpanded) && (
         <Row gap="sm">
           {renderDecision('rejected')}
-          {conflict !== 'no_open_seat' && (
+          {canSwap && (
             <Button
               accessibilityLabel={`Swap ${subject}`}
               disabled={disabled || update.isPending}

@@ -1,13 +1,14 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { spacing, useTheme } from '@/assets/theme';
 import {
   Avatar,
   BottomSheet,
-  Button,
   EmptyState,
+  Icon,
   ListRow,
   ListSkeleton,
   PagedList,
@@ -23,10 +24,14 @@ type Props = { item: ProposalItem; onClose: () => void };
 /** The eligible members in rank order. Choosing one also accepts the proposal. */
 export function SwapSheet({ item, onClose }: Props): ReactElement {
   const { booking, displayName, proposal } = item;
+  const { colors } = useTheme();
   const query = useSwapCandidates(proposal.id);
   const update = useUpdateProposal(proposal.id);
 
   function swapMember(memberId: string): void {
+    if (update.isPending) {
+      return;
+    }
     update.mutate(
       { memberId, state: 'accepted' },
       { onError: () => void query.refetch(), onSuccess: onClose },
@@ -61,23 +66,22 @@ export function SwapSheet({ item, onClose }: Props): ReactElement {
           query={query}
           renderItem={(candidate) => (
             <ListRow
+              accessibilityLabel={`Choose ${candidate.displayName}`}
+              control={
+                update.isPending &&
+                update.variables.memberId === candidate.memberId ? (
+                  <ActivityIndicator
+                    aria-label="Swapping"
+                    color={colors.accent}
+                  />
+                ) : (
+                  <Icon icon={ArrowLeftRight} tone="accent" />
+                )
+              }
               leading={<Avatar name={candidate.displayName} />}
+              onPress={() => swapMember(candidate.memberId)}
               subtitle={candidate.reason}
               title={candidate.displayName}
-              trailing={
-                <Button
-                  accessibilityLabel={`Choose ${candidate.displayName}`}
-                  busy={
-                    update.isPending &&
-                    update.variables.memberId === candidate.memberId
-                  }
-                  disabled={update.isPending}
-                  label="Choose"
-                  onPress={() => swapMember(candidate.memberId)}
-                  size="compact"
-                  variant="secondary"
-                />
-              }
             />
           )}
           skeleton={<ListSkeleton />}

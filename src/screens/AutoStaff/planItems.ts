@@ -4,6 +4,8 @@ type StaffPlan = Schema<'StaffPlan'>;
 type ItemBase = { booking: Schema<'Booking'>; key: string };
 
 export type ProposalItem = ItemBase & {
+  /** False when the proposal holds no seat and its booking has none open. */
+  canSwap: boolean;
   conflict: Schema<'ProposalConflict'> | undefined;
   displayName: string;
   kind: 'proposal';
@@ -47,6 +49,7 @@ export function buildPlanItems(plan: StaffPlan): PlanItem[] {
     }
     const items = bookingProposals.map((proposal): PlanItem => ({
       booking,
+      canSwap: !(proposal.id in plan.conflicts) || seats !== undefined,
       conflict: plan.conflicts[proposal.id],
       displayName: names.get(proposal.memberId) ?? '',
       key: proposal.id,

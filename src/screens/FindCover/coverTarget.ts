@@ -1,7 +1,7 @@
 import type { Schema } from '@/data';
 import type { CoverResource } from '@/data/services/staffing';
-import { getShiftTitle } from '@/screens/shared';
-import { parseDateTime, toIsoInstant } from '@/utils';
+import { getShiftTimes, getShiftTitle } from '@/screens/shared';
+import { toIsoInstant } from '@/utils';
 
 /** The seat to cover. Its times are those of the shift, with setup and teardown. */
 export type CoverTarget = {
@@ -19,21 +19,18 @@ export type CoverTarget = {
 
 export function buildBookingTarget(
   booking: Schema<'Booking'>,
-  { setupMinutes, teardownMinutes }: Schema<'Organization'>,
+  organization: Schema<'Organization'>,
 ): CoverTarget {
+  const { shiftEnd, shiftStart } = getShiftTimes(booking, organization);
   return {
-    endsAt: toIsoInstant(
-      parseDateTime(booking.endsAt).plus({ minutes: teardownMinutes }),
-    ),
+    endsAt: toIsoInstant(shiftEnd),
     id: booking.id,
     isCancelled: booking.status === 'cancelled',
     locationId: booking.locationId,
     locationName: booking.locationName,
     openSeatCount: booking.crewNeeded - booking.filledSeatCount,
     resource: 'bookings',
-    startsAt: toIsoInstant(
-      parseDateTime(booking.startsAt).minus({ minutes: setupMinutes }),
-    ),
+    startsAt: toIsoInstant(shiftStart),
     timezone: booking.timezone,
     title: booking.clientName,
   };

@@ -20,6 +20,7 @@ export * from './ShiftResponseButtons';
 export * from './ShiftStatusChip';
 export * from './shiftText';
 export * from './ShiftTimer';
+export * from './shiftTimes';
 export * from './TimeProgressBar';
 export * from './timesheetRows';
 export * from './TrialBanner';
