@@ -8,7 +8,6 @@ import {
   expect,
   fillField,
   getTimeAfter,
-  getVisibleText,
   openScreen,
   pressButton,
   requestCodeByEmail,
@@ -138,7 +137,9 @@ test('trial, last week', async ({ openApp, server }) => {
   const owner = await createOrganization(server);
   await server.setClock(getTimeAfter(27 * MINUTES_PER_DAY));
   const page = await openApp(owner, { screen: ['More'] });
-  await expect(getVisibleText(page, 'Your trial ends in 3 days')).toBeVisible();
+  await expect(page.getByRole('status')).toContainText(
+    'Your trial ends in 3 days',
+  );
   await captureScreen(page, 'trial-last-week');
 });
 
