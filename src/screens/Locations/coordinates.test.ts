@@ -51,7 +51,7 @@ test.each([
 });
 
 test('formats coordinates to six decimals', () => {
-  expect(formatCoordinates({ lat: 40.712_800_4, lng: -74 })).toBe(
+  expect(formatCoordinates({ lat: 40.7128004, lng: -74 })).toBe(
     '40.712800, -74.000000',
   );
 });

@@ -11,7 +11,7 @@ const LINK_PATTERNS = [
     String.raw`[?&](?:coordinate|daddr|destination|q|query)=${DECIMAL},[\s+]*${DECIMAL}`,
   ),
   new RegExp(String.raw`/(?:place|search)/${DECIMAL},[\s+]*${DECIMAL}`),
-  new RegExp(String.raw`(?:^geo:|/@|[?&]ll=)${DECIMAL},${DECIMAL}`),
+  new RegExp(`(?:^geo:|/@|[?&]ll=)${DECIMAL},${DECIMAL}`),
 ];
 
 const DECIMAL_PAIR_PATTERN = new RegExp(
