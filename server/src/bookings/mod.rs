@@ -7,13 +7,13 @@ use jiff::SignedDuration;
 use jiff_sqlx::ToSqlx;
 pub use model::{Booking, load_booking, load_bookings};
 use serde::Deserialize;
-use sqlx::Connection;
+use sqlx::{Connection, PgConnection};
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use crate::{
-    access::{LeadAccess, OwnerAccess},
+    access::{Caller, LeadAccess, OwnerAccess},
     assignments::{BookingChange, apply_booking_changes},
     database::lock_schedule,
     enums::{BookingStatus, Role},
@@ -173,12 +173,31 @@ async fn update_booking(
     )
     .await?;
 
-    // PostgreSQL delivers identical notifications of one transaction once.
-    let change = Change::new(caller.organization_id, Topic::Bookings);
-    let events = [previous.location_id, location_id]
-        .map(|location_id| Event::Change(change.with_location(location_id)));
-    publish_events(&mut tx, events).await?;
     let booking = load_booking(&mut tx, &caller, id).await?;
+    publish_update(&mut tx, &caller, &booking, previous.location_id).await?;
     tx.commit().await?;
     Ok(Json(booking))
+}
+
+/// Reaches the managers of both locations, and the crew, whose shifts show the client and notes.
+async fn publish_update(
+    db: &mut PgConnection,
+    caller: &Caller,
+    booking: &Booking,
+    previous_location_id: Uuid,
+) -> sqlx::Result<()> {
+    let change =
+        Change::new(caller.organization_id, Topic::Bookings).with_location(booking.location_id);
+    let crew_changes = booking
+        .crew
+        .iter()
+        .map(|shift| change.with_member(shift.member_id));
+    // PostgreSQL delivers identical notifications of one transaction once.
+    let changes = [change, change.with_location(previous_location_id)];
+    let events: Vec<Event> = changes
+        .into_iter()
+        .chain(crew_changes)
+        .map(Event::Change)
+        .collect();
+    publish_events(db, events).await
 }
