@@ -32,7 +32,7 @@ test('an owner assigns and removes crew, and the crew’s Home follows', async (
   await page.getByRole('button', { name: 'Assign crew' }).click();
   await page.getByRole('button', { name: 'Assign Casey Crew' }).click();
   await expect(
-    page.getByRole('button', { name: /Casey Crew.*Unconfirmed/ }),
+    page.getByRole('button', { name: /Casey Crew.*Not confirmed/ }),
   ).toBeVisible();
   await expect(crewPage.getByText('Alvarez wedding')).toBeVisible();
 
@@ -66,7 +66,7 @@ test('an unavailable member is assigned only after a warning', async ({
   await page.getByRole('button', { name: 'Assign anyway' }).click();
 
   await expect(
-    page.getByRole('button', { name: /Casey Crew.*Unconfirmed/ }),
+    page.getByRole('button', { name: /Casey Crew.*Not confirmed/ }),
   ).toBeVisible();
 });
 
@@ -106,7 +106,7 @@ test('an assignment after the start begins at the stated arrival time', async ({
   await page.getByRole('button', { name: 'Assign from 6:20 PM' }).click();
 
   await expect(
-    page.getByRole('button', { name: /Casey Crew.*6:20 – 9 PM.*Unconfirmed/ }),
+    page.getByRole('button', { name: /Casey Crew.*6:20 – 9 PM/ }),
   ).toBeVisible();
 });
 

@@ -82,6 +82,20 @@ test('a failed save keeps the input', async ({ openApp, server }) => {
   await expect(clientInput).toHaveValue('Bell gala');
 });
 
+test('a listed booking opens offline', async ({ openApp, server }) => {
+  const { owner } = await createStaffedBooking(server);
+  const page = await openApp(owner, { screen: ['Bookings'] });
+  await expect(page.getByTestId('booking-card')).toBeVisible();
+  await setOffline(page);
+
+  await page.getByRole('button', { name: /^Alvarez wedding,/ }).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Alvarez wedding' }),
+  ).toBeVisible();
+  await expect(page.getByText(/Last updated/).last()).toBeVisible();
+});
+
 test('a booking that is cancelled and confirmed again needs crew', async ({
   openApp,
   server,

@@ -3,6 +3,8 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type InfiniteData,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -24,6 +26,7 @@ export type BookingFilter = NonNullable<
   QueryParameters<'get', '/bookings'>['filter']
 >;
 
+const LIST_KEY = ['bookings', 'list'] as const;
 const PAGE_SIZE = 30;
 
 function getBookingKey(id: string | undefined): unknown[] {
@@ -41,7 +44,7 @@ export function useBookings(
         signal,
       ),
     keepPreviousData: search !== '',
-    queryKey: ['bookings', 'list', filter, search],
+    queryKey: [...LIST_KEY, filter, search],
   });
 }
 
@@ -52,9 +55,36 @@ export function useBookingSummary(): UseQueryResult<Schema<'BookingSummary'>> {
   });
 }
 
+/** Returns the booking from a cached list, so that its detail opens at once, and offline. */
+function findListedBooking(
+  queryClient: QueryClient,
+  id: string | undefined,
+): undefined | { booking: Booking; updatedAt: number } {
+  const copies = queryClient
+    .getQueriesData<InfiniteData<Page<Booking>>>({ queryKey: LIST_KEY })
+    .flatMap(([queryKey, data]) => {
+      const booking = data?.pages
+        .flatMap((page) => page.items)
+        .find((item) => item.id === id);
+      return booking
+        ? [
+            {
+              booking,
+              updatedAt:
+                queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0,
+            },
+          ]
+        : [];
+    });
+  return copies.sort((first, second) => second.updatedAt - first.updatedAt)[0];
+}
+
 /** Idle while `id` is undefined. */
 export function useBooking(id: string | undefined): UseQueryResult<Booking> {
+  const queryClient = useQueryClient();
   return useQuery({
+    initialData: () => findListedBooking(queryClient, id)?.booking,
+    initialDataUpdatedAt: () => findListedBooking(queryClient, id)?.updatedAt,
     queryFn:
       id === undefined ? skipToken : ({ signal }) => fetchBooking(id, signal),
     queryKey: getBookingKey(id),

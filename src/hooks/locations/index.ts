@@ -34,9 +34,16 @@ export function useLocations(): UseQueryResult<Location[]> {
   });
 }
 
-/** Idle while `id` is undefined. */
+/** Starts from the cached list, if that has the location. Idle while `id` is undefined. */
 export function useLocation(id: string | undefined): UseQueryResult<Location> {
+  const queryClient = useQueryClient();
   return useQuery({
+    initialData: () =>
+      queryClient
+        .getQueryData<Location[]>(LIST_KEY)
+        ?.find((location) => location.id === id),
+    initialDataUpdatedAt: () =>
+      queryClient.getQueryState(LIST_KEY)?.dataUpdatedAt,
     queryFn:
       id === undefined ? skipToken : ({ signal }) => fetchLocation(id, signal),
     queryKey: getLocationKey(id),

@@ -1,30 +1,26 @@
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import { Avatar, Button, ListRow, StatusChip } from '@/components';
+import { Avatar, Button, ListRow } from '@/components';
 import type { Schema } from '@/data';
+import { ShiftStatusChip } from '@/screens/shared';
 import { joinDetails } from '@/utils';
 
-import {
-  formatConflict,
-  formatReliability,
-  type CrewGroup,
-} from './crewOptions';
+import { formatConflict, formatReliability } from './crewOptions';
 
 interface Props {
+  /** The member's conflicting shift, when it belongs to this booking. */
+  assignedShift?: Schema<'BookingShift'>;
   busy: boolean;
   disabled: boolean;
-  group: CrewGroup;
   onAssign: () => void;
   option: Schema<'CrewOption'>;
   timeZone: string;
 }
 
 export function CrewOptionRow({
+  assignedShift,
   busy,
   disabled,
-  group,
   onAssign,
   option,
   timeZone,
@@ -35,12 +31,12 @@ export function CrewOptionRow({
     title: displayName,
   };
 
-  if (group === 'assigned') {
+  if (assignedShift) {
     return (
       <ListRow
         {...rowProps}
         subtitle={formatReliability(option)}
-        trailing={<StatusChip icon={Check} label="Assigned" tone="positive" />}
+        trailing={<ShiftStatusChip shift={assignedShift} />}
       />
     );
   }
@@ -49,7 +45,6 @@ export function CrewOptionRow({
       <ListRow
         {...rowProps}
         subtitle={`${formatConflict(conflict, timeZone)}\n${formatReliability(option)}`}
-        trailing={<StatusChip icon={Clock} label="Busy" tone="muted" />}
       />
     );
   }
@@ -64,7 +59,7 @@ export function CrewOptionRow({
           label="Assign"
           onPress={onAssign}
           size="compact"
-          variant={group === 'available' ? 'primary' : 'secondary'}
+          variant="secondary"
         />
       }
       subtitle={joinDetails(declined && 'Declined', formatReliability(option))}

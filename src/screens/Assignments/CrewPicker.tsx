@@ -114,7 +114,7 @@ export function CrewPicker({ booking, organization }: Props): ReactElement {
       }
       scroll={false}
       subtitle={joinDetails(
-        `${booking.filledSeatCount} of ${booking.crewNeeded}`,
+        `${booking.filledSeatCount} of ${booking.crewNeeded} filled`,
         booking.clientName,
       )}
       title="Assign crew"
@@ -154,12 +154,18 @@ export function CrewPicker({ booking, organization }: Props): ReactElement {
         query={query}
         renderItem={(option) => (
           <CrewOptionRow
+            assignedShift={
+              getCrewGroup(option, booking.id) === 'assigned'
+                ? booking.crew.find(
+                    ({ memberId }) => memberId === option.memberId,
+                  )
+                : undefined
+            }
             busy={
               createShift.isPending &&
               createShift.variables.memberId === option.memberId
             }
             disabled={isReadOnly}
-            group={getCrewGroup(option, booking.id)}
             onAssign={() => !createShift.isPending && selectMember(option)}
             option={option}
             timeZone={booking.timezone}

@@ -40,7 +40,7 @@ export function MemberField({
   const warning =
     selectedOption &&
     (selectedOption.conflict
-      ? `${getFirstName(selectedOption.displayName)} is busy then: ${formatConflict(selectedOption.conflict, timeZone)}.`
+      ? `${getFirstName(selectedOption.displayName)} already has a shift then:\n${formatConflict(selectedOption.conflict, timeZone)}`
       : getAssignmentWarning(selectedOption));
 
   return (

@@ -17,7 +17,7 @@ const GROUPS = [
   'assigned',
 ] as const;
 
-export type CrewGroup = (typeof GROUPS)[number];
+type CrewGroup = (typeof GROUPS)[number];
 
 export const CREW_GROUP_LABELS: Record<CrewGroup, string> = {
   assigned: 'On this booking',

@@ -5,7 +5,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '@/assets/theme';
+import { sizes, spacing } from '@/assets/theme';
 import {
   AppText,
   AvatarStack,
@@ -88,10 +88,10 @@ export const BookingCard = memo(function BookingCard({
           <Row>
             <DateTile date={startsAt} timeZone={timezone} />
             <Column fill gap="xs">
-              <Row align="flex-start" gap="sm">
+              <Row align="flex-start" style={styles.heading} wrap>
                 <AppText
-                  fill
                   numberOfLines={2}
+                  style={styles.clientName}
                   tone={isCancelled ? 'muted' : 'default'}
                   variant="heading"
                 >
@@ -111,10 +111,10 @@ export const BookingCard = memo(function BookingCard({
             </Column>
           </Row>
         </Touchable>
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           {names.length > 0 && <AvatarStack names={names} />}
           {names.length === 0 && countOpenSeats(booking) > 0 && <EmptySeat />}
-          <Row fill gap="sm" justify="flex-end" wrap>
+          <Row gap="sm" justify="flex-end" style={styles.chips} wrap>
             {!booking.locationPinned && isActive(booking) && (
               <Touchable
                 aria-label={`Place pin for ${locationName}`}
@@ -141,7 +141,7 @@ export const BookingCard = memo(function BookingCard({
               <StatusChip
                 icon={Clock}
                 label={`${unconfirmedCount} unconfirmed`}
-                tone="accent"
+                tone="muted"
               />
             )}
             <SeatsChip booking={booking} />
@@ -154,10 +154,14 @@ export const BookingCard = memo(function BookingCard({
 
 const styles = StyleSheet.create({
   cancelledPrice: { textDecorationLine: 'line-through' },
+  // The basis is the widest chip. With less room, the chips move below the avatars.
+  chips: { flexBasis: 160, flexGrow: 1 },
   // A full touch target that takes no more room than its chip.
   chipTarget: {
     justifyContent: 'center',
     marginVertical: -10,
     minHeight: sizes.touchTarget,
   },
+  clientName: { flexBasis: 112, flexGrow: 1 },
+  heading: { columnGap: spacing.sm, rowGap: 0 },
 });

@@ -15,7 +15,7 @@ import { useIsReadOnly } from '@/hooks/session';
 import { formatCount } from '@/utils';
 
 import { BookingShiftRow } from './BookingShiftRow';
-import { countNoShows, countOpenSeats, formatSeats } from './bookingState';
+import { countNoShows, countOpenSeats } from './bookingState';
 
 export function BookingCrew({
   booking,
@@ -33,12 +33,7 @@ export function BookingCrew({
 
   return (
     <>
-      <SectionHeader
-        detail={
-          status === 'confirmed' ? `${formatSeats(booking)} filled` : undefined
-        }
-        title="Crew"
-      />
+      <SectionHeader title="Crew" />
       <ListCard>
         {crew.map((shift) => (
           <BookingShiftRow

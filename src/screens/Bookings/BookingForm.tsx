@@ -122,7 +122,7 @@ export function BookingForm({
         disabled={isReadOnly}
         label="Client"
         name="clientName"
-        placeholder="Alvarez wedding"
+        placeholder="Client or event name"
         returnKeyType="done"
       />
       <FormProvider {...form}>

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
@@ -12,7 +10,7 @@ import {
   IconButton,
   ListRow,
   Row,
-  StatusChip,
+  type ListRowProps,
 } from '@/components';
 import type { Schema } from '@/data';
 import { useIsReadOnly } from '@/hooks/session';
@@ -21,9 +19,10 @@ import {
   RemoveShiftSheet,
   ShiftStatusChip,
 } from '@/screens/shared';
-import { formatTimeRange } from '@/utils';
+import { formatTimeRange, joinDetails } from '@/utils';
 
 import { countOpenSeats } from './bookingState';
+import { ConfirmationAvatar } from './ConfirmationAvatar';
 
 type BookingShift = Schema<'BookingShift'>;
 
@@ -37,6 +36,9 @@ export function BookingShiftRow({ booking, shift }: Props): ReactElement {
   const canWrite = !useIsReadOnly();
   const [openSheet, setOpenSheet] = useState<'excuse' | 'remove'>();
   const { displayName, endsAt, shiftId, startsAt, status } = shift;
+  const times = formatTimeRange(startsAt, endsAt, booking.timezone, {
+    compact: true,
+  });
   const sheetProps = {
     onClose: () => setOpenSheet(undefined),
     shift: { id: shiftId, memberName: displayName },
@@ -47,13 +49,10 @@ export function BookingShiftRow({ booking, shift }: Props): ReactElement {
       <Row gap="sm">
         <Column fill>
           <ListRow
-            leading={<Avatar name={displayName} />}
+            {...(status === 'scheduled'
+              ? buildScheduledRow(shift, times)
+              : buildStartedRow(shift, times))}
             onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
-            subtitle={formatTimeRange(startsAt, endsAt, booking.timezone, {
-              compact: true,
-            })}
-            title={displayName}
-            trailing={<BookingShiftChip shift={shift} />}
           />
         </Column>
         {canWrite && status === 'scheduled' && (
@@ -95,13 +94,25 @@ export function BookingShiftRow({ booking, shift }: Props): ReactElement {
   );
 }
 
-function BookingShiftChip({ shift }: { shift: BookingShift }): ReactElement {
-  if (shift.status !== 'scheduled') {
-    return <ShiftStatusChip shift={shift} />;
-  }
-  return shift.confirmed ? (
-    <StatusChip icon={Check} label="Confirmed" tone="positive" />
-  ) : (
-    <StatusChip icon={Clock} label="Unconfirmed" tone="accent" />
-  );
+function buildScheduledRow(
+  { confirmed, displayName }: BookingShift,
+  times: string,
+): ListRowProps {
+  return {
+    leading: <ConfirmationAvatar confirmed={confirmed} name={displayName} />,
+    subtitle: joinDetails(confirmed ? 'Confirmed' : 'Not confirmed', times),
+    subtitleTone: confirmed ? 'positive' : 'muted',
+    title: displayName,
+    // The remove button takes the chevron's place.
+    control: false,
+  };
+}
+
+function buildStartedRow(shift: BookingShift, times: string): ListRowProps {
+  return {
+    leading: <Avatar name={shift.displayName} />,
+    subtitle: times,
+    title: shift.displayName,
+    trailing: <ShiftStatusChip shift={shift} />,
+  };
 }

@@ -1,5 +1,4 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import FileDown from 'lucide-react-native/icons/file-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -8,13 +7,14 @@ import { AppText, Card, IconTextRow, Row } from '@/components';
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
 import { formatVenue } from '@/screens/shared';
-import { formatDate, formatMoney, formatSchedule } from '@/utils';
+import { formatMoney, formatSchedule } from '@/utils';
 
 import { SeatsChip } from './SeatsChip';
 
-const SOURCE_LABELS = {
-  api: 'From your booking software',
-  csv: 'Imported from a file',
+const SOURCE_LABELS: Record<Schema<'BookingSource'>, string> = {
+  api: 'Synced',
+  csv: 'Imported',
+  manual: 'Added by hand',
 };
 
 export function BookingSummaryCard({
@@ -38,7 +38,7 @@ export function BookingSummaryCard({
     <Card>
       <Row gap="sm" justify="space-between" wrap>
         <AppText tone="muted" variant="overline">
-          {formatDate(startsAt, timezone, 'monthDay')}
+          {SOURCE_LABELS[source]}
         </AppText>
         <SeatsChip booking={booking} />
       </Row>
@@ -54,13 +54,6 @@ export function BookingSummaryCard({
         text={formatVenue({ address: locationAddress, name: locationName })}
       />
       <IconTextRow icon={Wallet} text={formatMoney(priceMinor, membership)} />
-      {source !== 'manual' && (
-        <IconTextRow
-          icon={FileDown}
-          text={SOURCE_LABELS[source]}
-          tone="muted"
-        />
-      )}
     </Card>
   );
 }

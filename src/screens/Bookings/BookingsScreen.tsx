@@ -156,10 +156,15 @@ function formatSummary({
   unassignedCount,
   upcomingCount,
 }: Schema<'BookingSummary'>): string {
+  const unassignedText = formatCount(
+    unassignedCount,
+    'needs crew',
+    'need crew',
+  );
   return joinDetails(
     `${formatNumber(upcomingCount)} upcoming`,
-    unassignedCount > 0 &&
-      formatCount(unassignedCount, 'needs crew', 'need crew'),
+    // No-break spaces keep the count with its words when the line wraps.
+    unassignedCount > 0 && unassignedText.replaceAll(' ', '\u00A0'),
   );
 }
 

@@ -141,7 +141,11 @@ export function LocationForm({ location, newLocationId }: Props): ReactElement {
       {isDraft && (
         <NoticeBanner
           icon={MapPinOff}
-          message={`Crew can’t check in here until ${role === 'owner' ? 'you save a pin' : 'an owner places its pin'}.`}
+          message={
+            role === 'owner'
+              ? 'Crew can’t check in without a pin.'
+              : 'Crew can’t check in until an owner places the pin.'
+          }
           tone="caution"
         />
       )}
@@ -153,7 +157,7 @@ export function LocationForm({ location, newLocationId }: Props): ReactElement {
         label="Name"
         name="name"
         onSubmitEditing={() => setFocus('address')}
-        placeholder="Harbor Loft"
+        placeholder="The venue’s name"
         returnKeyType="next"
         submitBehavior="submit"
       />
@@ -165,7 +169,7 @@ export function LocationForm({ location, newLocationId }: Props): ReactElement {
         hint="Crew see it on their shift."
         label="Address"
         name="address"
-        placeholder="18 Pier Street"
+        placeholder="Street and city"
         returnKeyType="done"
       />
       <SelectField

@@ -130,11 +130,11 @@ function LocationRow({
     <ListRow
       leading={<IconTile icon={MapPinOff} tone="negative" />}
       onPress={onPress}
-      subtitle={joinDetails(
-        address,
-        upcomingBookingCount > 0 &&
-          formatCount(upcomingBookingCount, 'upcoming booking'),
-      )}
+      subtitle={
+        upcomingBookingCount > 0
+          ? formatCount(upcomingBookingCount, 'upcoming booking')
+          : address
+      }
       title={name}
       trailing={<StatusChip label="Place pin" tone="negative" />}
     />

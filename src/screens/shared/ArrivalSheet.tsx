@@ -1,11 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import {
-  ChoiceChip,
   ConfirmationSheet,
   DateTimeInput,
   FieldFrame,
-  Row,
+  SegmentedControl,
 } from '@/components';
 import { getErrorMessage, getServerNow } from '@/data';
 import {
@@ -70,16 +69,15 @@ export function ArrivalSheet({
       title={`When will ${getFirstName(memberName)} arrive?`}
       visible
     >
-      <Row aria-label="Arrival" gap="sm" role="radiogroup" wrap>
-        {presets.map(({ instant, minutes }) => (
-          <ChoiceChip
-            key={minutes}
-            label={minutes === 0 ? 'Now' : formatDuration(minutes)}
-            onPress={() => setArrivesAt(instant)}
-            selected={instant === arrivesAt}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        label="Arrives in"
+        onChange={setArrivesAt}
+        options={presets.map(({ instant, minutes }) => ({
+          label: minutes === 0 ? 'Now' : formatDuration(minutes),
+          value: instant,
+        }))}
+        value={arrivesAt}
+      />
       <FieldFrame
         error={
           isValid
