@@ -24,7 +24,7 @@ export function BookingCrew({
 }): ReactElement {
   const navigation = useNavigation();
   const canWrite = !useIsReadOnly();
-  const { crew, declines, id: bookingId, status } = booking;
+  const { crew, declines, id: bookingId } = booking;
   // A no-show's row has its own "Find cover".
   const vacantSeatCount = Math.max(
     0,
