@@ -5,6 +5,7 @@ export * from './builders';
 export * from './captureScreen';
 export * from './controls';
 export { test } from './fixtures';
+export * from './imports';
 export * from './network';
 export * from './payroll';
 export * from './signInFlow';
