@@ -29,7 +29,7 @@ test('acceptance check 7: a repeated record with a new price updates its booking
 
   await openScreen(page, 'Bookings');
   await expect(getVisibleText(page, '$1,600')).toBeVisible();
-  await expect(getVisibleText(page, 'Alvarez wedding')).toHaveCount(1);
+  await expect(getVisibleText(page, /^Alvarez wedding$/)).toHaveCount(1);
 });
 
 test('an uploaded booking is pinned and staffed, and its new time reaches the crew', async ({ openApp, server }) => {
@@ -55,7 +55,7 @@ test('an uploaded booking is pinned and staffed, and its new time reaches the cr
   await expect(getVisibleText(page, /^Pinned$/)).toBeVisible();
 
   await pressButton(page, 'View bookings');
-  await getVisibleText(page, 'Alvarez wedding').click();
+  await pressButton(page, /^Alvarez wedding, /);
   await pressButton(page, 'Assign crew');
   await pressButton(page, 'Assign Casey Crew');
   await expect(crewPage.getByText('Tomorrow, 5:00 – 11:00 PM')).toBeVisible();

@@ -19,7 +19,9 @@ pub enum RowProblem {
     ExtraCells,
     MissingValue,
     InvalidText,
+    RoundedId,
     InvalidDate,
+    SerialDate,
     AmbiguousDate,
     InvalidTime,
     MissingTime,
@@ -49,6 +51,12 @@ impl RowProblem {
             Self::InvalidDate => "must be a date from 2000 to 2099, such as 2027-06-12 17:00",
             Self::AmbiguousDate => {
                 "can be day-first or month-first; write YYYY-MM-DD, or set dateOrder for a CSV file"
+            }
+            Self::RoundedId => {
+                "was rounded by a spreadsheet; format the column as text and export it again"
+            }
+            Self::SerialDate => {
+                "is a serial number, whose epoch is unknown; format it as a date, such as 2027-06-12 17:00"
             }
             Self::InvalidTime => "must be a time, such as 17:00 or 5:00 pm",
             Self::MissingTime => "has a date and no time",

@@ -113,7 +113,7 @@ fn read_record(row: usize, item: &RawValue) -> Result<RawRecord, RowError> {
 fn read_scalar(value: &RawValue) -> Option<String> {
     let json = value.get();
     if json.starts_with(|character: char| character == '-' || character.is_ascii_digit()) {
-        return Some(json.strip_suffix(".0").unwrap_or(json).to_owned());
+        return Some(json.to_owned());
     }
     serde_json::from_str::<Option<String>>(json)
         .ok()

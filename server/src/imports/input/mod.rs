@@ -9,6 +9,7 @@ use itertools::Itertools;
 pub use json::{ImportRecords, read_json};
 pub use mapping::{ColumnMapping, RememberedMapping};
 pub use table::Table;
+use unicode_normalization::UnicodeNormalization;
 
 use super::{
     fields::Field,
@@ -41,7 +42,16 @@ impl RawRecord {
     }
 
     pub fn set_value(&mut self, field: Field, text: &str) {
-        let text = collapse_whitespace(text);
+        let text = normalize_text(text);
+        // A numeric column with a blank cell is often exported as floats, so id 12 becomes `12.0`.
+        let text = match (field, text.strip_suffix(".0")) {
+            (Field::ExternalId | Field::PriceMinor, Some(digits))
+                if digits.parse::<u128>().is_ok() =>
+            {
+                digits
+            }
+            _ => &text,
+        };
         self.values[field as usize] = (!text.is_empty()).then(|| text.into());
     }
 
@@ -61,9 +71,15 @@ impl RawRecord {
     }
 }
 
-/// Line breaks, tabs and non-breaking spaces are invisible in a cell, so each run is one space.
-fn collapse_whitespace(text: &str) -> String {
-    text.split_whitespace().join(" ")
+/// Removes differences that are invisible in a cell: each run of whitespace becomes one space,
+/// and accents are composed with their letters.
+fn normalize_text(text: &str) -> String {
+    let text = text.split_whitespace().join(" ");
+    if text.is_ascii() {
+        text
+    } else {
+        text.nfc().collect()
+    }
 }
 
 fn check_row_count(row_count: usize) -> Result<(), FileError> {

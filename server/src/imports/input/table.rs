@@ -2,8 +2,9 @@ use csv::{ReaderBuilder, StringRecord};
 use encoding_rs::{Encoding, UTF_8};
 
 use super::{
-    ColumnMapping, RawBatch, RawRecord, check_row_count, collapse_whitespace,
+    ColumnMapping, RawBatch, RawRecord, check_row_count,
     header::{find_header, split_delimiter_line},
+    normalize_text,
 };
 use crate::imports::{
     fields::{Field, normalize_header},
@@ -47,7 +48,7 @@ impl Table {
         self.rows
             .iter()
             .filter_map(move |(_, cells)| cells.get(column_index))
-            .map(collapse_whitespace)
+            .map(normalize_text)
             .filter(|value| !value.is_empty())
     }
 
@@ -144,7 +145,7 @@ fn name_columns(cells: &StringRecord) -> Result<Vec<String>, FileError> {
         if is_blank(cell) {
             format!("Column {number}")
         } else {
-            create_excerpt(&collapse_whitespace(cell))
+            create_excerpt(&normalize_text(cell))
         }
     });
     Ok(names.collect())

@@ -1,6 +1,6 @@
 //! Dates and times as people and spreadsheets write them.
 
-use std::sync::LazyLock;
+use std::{ops::Range, sync::LazyLock};
 
 use itertools::Itertools;
 use jiff::{
@@ -36,6 +36,9 @@ const WEEKDAY_NAMES: [&str; 7] = [
     "saturday",
     "sunday",
 ];
+
+/// The day numbers that spreadsheets give to the supported years, from either epoch.
+const SERIAL_DATES: Range<f64> = 35_064.0..73_051.0;
 
 /// A time at the end of lower-case text, with an optional offset.
 static TIME_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
@@ -145,6 +148,12 @@ fn convert_time(captures: &Captures) -> Option<ClockTime> {
 }
 
 fn parse_date(text: &str, order: Option<DateOrder>) -> Result<Date, RowProblem> {
+    if text
+        .parse::<f64>()
+        .is_ok_and(|number| SERIAL_DATES.contains(&number))
+    {
+        return Err(RowProblem::SerialDate);
+    }
     let (first, second, third) = text
         .split([' ', ',', '.', '/', '-'])
         .filter(|token| !token.is_empty() && find_name(&WEEKDAY_NAMES, token).is_none())

@@ -75,6 +75,9 @@ impl<'a> RecordParser<'a> {
 
     fn parse_fields(&self, raw: &RawRecord, time_zone: &TimeZone) -> FieldResult<Record> {
         let external_id = parse_name(raw, Field::ExternalId)?;
+        if is_scientific_notation(&external_id) {
+            return Err((Field::ExternalId, RowProblem::RoundedId));
+        }
         let client_name = parse_name(raw, Field::ClientName)?;
         parse_name(raw, Field::LocationName)?;
         let schedule = ScheduleParser {
@@ -120,6 +123,11 @@ fn parse_optional<T>(
         .map(parse)
         .transpose()
         .map_err(|problem| (field, problem))
+}
+
+/// A spreadsheet saves a long number as `1.23457E+11`, which matches no earlier import.
+fn is_scientific_notation(text: &str) -> bool {
+    text.contains("E+") && text.replace(',', ".").parse::<f64>().is_ok()
 }
 
 fn parse_crew_count(text: &str) -> Result<i32, RowProblem> {

@@ -244,3 +244,17 @@ async fn prices_with_a_decimal_comma() {
 
     assert_clean_result(replace_all(CLEAN_FILE, &prices)).await;
 }
+
+#[tokio::test]
+async fn decomposed_accents() {
+    assert_clean_result(replace_all(
+        CLEAN_FILE,
+        &[("é", "e\u{301}"), ("ü", "u\u{308}")],
+    ))
+    .await;
+}
+
+#[tokio::test]
+async fn integers_written_as_floats() {
+    assert_clean_result(replace_all(CLEAN_FILE, &[("145000,2,", "145000.0,2.0,")])).await;
+}

@@ -161,3 +161,26 @@ async fn message_names_the_row_as_a_spreadsheet_numbers_it() {
     let expected = "row 6, status: \"void\" must be confirmed or cancelled";
     assert_eq!(result["errors"][0]["message"], expected);
 }
+
+#[tokio::test]
+async fn id_that_a_spreadsheet_rounded() {
+    assert_row_error("B-1", "1.23457E+11", Some("externalId"), "rounded_id").await;
+}
+
+#[tokio::test]
+async fn date_as_a_serial_number() {
+    assert_row_error(
+        "2027-06-12 17:00",
+        "46550.708",
+        Some("startsAt"),
+        "serial_date",
+    )
+    .await;
+}
+
+#[tokio::test]
+async fn numeric_id_and_its_float_spelling_are_one_booking() {
+    let result = import_rows(&[&ROW.replace("B-1", "12"), &ROW.replace("B-1", "12.0")]).await;
+
+    assert_eq!(get_counts(&result), [1, 0, 1, 0]);
+}
