@@ -15,9 +15,13 @@ import {
   test,
 } from './support';
 
-const STANDARD_ROW = 'B-1,Alvarez wedding,Harbor Loft,2027-06-19 17:00,2027-06-19 23:00,145000,1,confirmed';
+const STANDARD_ROW =
+  'B-1,Alvarez wedding,Harbor Loft,2027-06-19 17:00,2027-06-19 23:00,145000,1,confirmed';
 
-test('acceptance check 7: a repeated record with a new price updates its booking', async ({ openApp, server }) => {
+test('acceptance check 7: a repeated record with a new price updates its booking', async ({
+  openApp,
+  server,
+}) => {
   const owner = await createOrganization(server);
   const page = await openApp(owner, { screen: ['ImportSettings'] });
   await pressButton(page, 'Create key');
@@ -25,14 +29,20 @@ test('acceptance check 7: a repeated record with a new price updates its booking
   const { clipboardText: importKey } = await readDevice(page);
 
   await postRecords(owner, importKey, IMPORT_RECORD);
-  await postRecords(owner, importKey, { ...IMPORT_RECORD, priceMinor: 160_000 });
+  await postRecords(owner, importKey, {
+    ...IMPORT_RECORD,
+    priceMinor: 160_000,
+  });
 
   await openScreen(page, 'Bookings');
   await expect(getVisibleText(page, '$1,600')).toBeVisible();
   await expect(getVisibleText(page, /^Alvarez wedding$/)).toHaveCount(1);
 });
 
-test('an uploaded booking is pinned and staffed, and its new time reaches the crew', async ({ openApp, server }) => {
+test('an uploaded booking is pinned and staffed, and its new time reaches the crew', async ({
+  openApp,
+  server,
+}) => {
   const owner = await createOrganization(server);
   const crewPage = await openApp(await addMember(owner));
   const buildFile = (startTime: string) => [
@@ -46,7 +56,9 @@ test('an uploaded booking is pinned and staffed, and its new time reaches the cr
   await pressButton(page, 'Import bookings');
   await chooseImportFile(page, buildFile('17:00'));
   await expect(page.getByText('Row 4 · Ends at')).toBeVisible();
-  await expect(page.getByText('“2027-06-20 14:00” isn’t after the start.')).toBeVisible();
+  await expect(
+    page.getByText('“2027-06-20 14:00” isn’t after the start.'),
+  ).toBeVisible();
   await pressButton(page, 'Import 1 booking');
 
   await pressButton(page, 'Place pin');
@@ -66,7 +78,10 @@ test('an uploaded booking is pinned and staffed, and its new time reaches the cr
   await expect(crewPage.getByText('Tomorrow, 6:30 – 11:00 PM')).toBeVisible();
 });
 
-test('a column mapping is remembered for the next file', async ({ openApp, server }) => {
+test('a column mapping is remembered for the next file', async ({
+  openApp,
+  server,
+}) => {
   const owner = await createOrganization(server);
   const buildFile = (price: string) => [
     'Booking ID,Customer,Where,Event Date,Start,End,Total',
@@ -86,13 +101,25 @@ test('a column mapping is remembered for the next file', async ({ openApp, serve
 
   await expect(page.getByText('1 booking imported')).toBeVisible();
   const { items } = await owner.api.get('/bookings');
-  expect(items).toMatchObject([{ endsAt: '2027-06-20T05:00:00Z', locationName: 'Harbor Loft', priceMinor: 160_000 }]);
+  expect(items).toMatchObject([
+    {
+      endsAt: '2027-06-20T05:00:00Z',
+      locationName: 'Harbor Loft',
+      priceMinor: 160_000,
+    },
+  ]);
 });
 
-test('the owner settles a date order that the file does not prove', async ({ openApp, server }) => {
+test('the owner settles a date order that the file does not prove', async ({
+  openApp,
+  server,
+}) => {
   const owner = await createOrganization(server);
   const page = await openApp(owner, { screen: ['BookingImport'] });
-  await chooseImportFile(page, [STANDARD_HEADER, STANDARD_ROW.replaceAll('2027-06-19', '07/08/2027')]);
+  await chooseImportFile(page, [
+    STANDARD_HEADER,
+    STANDARD_ROW.replaceAll('2027-06-19', '07/08/2027'),
+  ]);
 
   await page.getByRole('radio', { name: 'Saturday, August 7' }).click();
   await pressButton(page, 'Preview import');
@@ -104,7 +131,9 @@ test('the owner settles a date order that the file does not prove', async ({ ope
 });
 
 test('a failed confirmation keeps the preview', async ({ openApp, server }) => {
-  const page = await openApp(await createOrganization(server), { screen: ['BookingImport'] });
+  const page = await openApp(await createOrganization(server), {
+    screen: ['BookingImport'],
+  });
   await chooseImportFile(page, [STANDARD_HEADER, STANDARD_ROW]);
   await expect(page.getByText('Alvarez wedding')).toBeVisible();
   await setOffline(page);
@@ -115,25 +144,49 @@ test('a failed confirmation keeps the preview', async ({ openApp, server }) => {
   await expect(page.getByText('Alvarez wedding')).toBeVisible();
 });
 
-test('a preview renders only the visible ones of 2,000 bad rows', async ({ openApp, server }) => {
-  const page = await openApp(await createOrganization(server), { screen: ['BookingImport'] });
+test('a preview renders only the visible ones of 2,000 bad rows', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp(await createOrganization(server), {
+    screen: ['BookingImport'],
+  });
 
-  await chooseImportFile(page, [STANDARD_HEADER, ...Array.from({ length: 2000 }, (_, index) => `B-${index}`)]);
+  await chooseImportFile(page, [
+    STANDARD_HEADER,
+    ...Array.from({ length: 2000 }, (_, index) => `B-${index}`),
+  ]);
 
   await expect(page.getByText('2,000 skipped rows')).toBeVisible();
   expect(await page.getByText(/^Row \d/).count()).toBeLessThan(50);
 });
 
-test('a workbook gets instructions for saving it as CSV', async ({ openApp, server }) => {
-  const page = await openApp(await createOrganization(server), { screen: ['BookingImport'] });
+test('a workbook gets instructions for saving it as CSV', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp(await createOrganization(server), {
+    screen: ['BookingImport'],
+  });
 
-  await chooseImportFile(page, Buffer.from([0x50, 0x4b, 3, 4, 20, 0]), 'bookings.xlsx');
+  await chooseImportFile(
+    page,
+    Buffer.from([0x50, 0x4b, 3, 4, 20, 0]),
+    'bookings.xlsx',
+  );
 
-  await expect(page.getByText('Save this spreadsheet as CSV first')).toBeVisible();
+  await expect(
+    page.getByText('Save this spreadsheet as CSV first'),
+  ).toBeVisible();
 });
 
-test('an oversized file is refused with the limit', async ({ openApp, server }) => {
-  const page = await openApp(await createOrganization(server), { screen: ['BookingImport'] });
+test('an oversized file is refused with the limit', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp(await createOrganization(server), {
+    screen: ['BookingImport'],
+  });
 
   await chooseImportFile(page, Buffer.alloc(10 * 1024 * 1024 + 1, 'a'));
 
@@ -141,11 +194,16 @@ test('an oversized file is refused with the limit', async ({ openApp, server }) 
 });
 
 test('cancelling the picker keeps the preview', async ({ openApp, server }) => {
-  const page = await openApp(await createOrganization(server), { screen: ['BookingImport'] });
+  const page = await openApp(await createOrganization(server), {
+    screen: ['BookingImport'],
+  });
   await chooseImportFile(page, [STANDARD_HEADER, STANDARD_ROW]);
   await expect(page.getByText('Alvarez wedding')).toBeVisible();
 
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose another file')]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose another file'),
+  ]);
   await chooser.element().dispatchEvent('cancel');
 
   await pressButton(page, 'Import 1 booking');
@@ -153,16 +211,23 @@ test('cancelling the picker keeps the preview', async ({ openApp, server }) => {
 });
 
 test('the template goes to the share sheet', async ({ openApp, server }) => {
-  const page = await openApp(await createOrganization(server), { screen: ['BookingImport'] });
+  const page = await openApp(await createOrganization(server), {
+    screen: ['BookingImport'],
+  });
 
   await pressButton(page, /^Share the template/);
 
   await expect
     .poll(() => readDevice(page))
-    .toMatchObject({ sharedFiles: [{ text: expect.stringContaining('externalId,clientName') }] });
+    .toMatchObject({
+      sharedFiles: [{ text: expect.stringContaining('externalId,clientName') }],
+    });
 });
 
-test('replacing the key revokes the previous one', async ({ openApp, server }) => {
+test('replacing the key revokes the previous one', async ({
+  openApp,
+  server,
+}) => {
   const owner = await createOrganization(server);
   const previousKey = await createImportKey(owner);
   const page = await openApp(owner, { screen: ['ImportSettings'] });
@@ -176,7 +241,10 @@ test('replacing the key revokes the previous one', async ({ openApp, server }) =
 
 test('the history explains a refused record', async ({ openApp, server }) => {
   const owner = await createOrganization(server);
-  await postRecords(owner, await createImportKey(owner), { ...IMPORT_RECORD, status: 'tentative' });
+  await postRecords(owner, await createImportKey(owner), {
+    ...IMPORT_RECORD,
+    status: 'tentative',
+  });
   const page = await openApp(owner, { screen: ['ImportSettings'] });
 
   await pressButton(page, /^1 skipped/);

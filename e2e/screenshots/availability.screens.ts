@@ -20,7 +20,11 @@ const RULES = [
   { available: true, endTime: '02:00', startTime: '16:00', weekday: 5 },
   { ...ALL_DAY, available: true, weekday: 6 },
   { available: true, endTime: '01:30', startTime: '10:00', weekday: 7 },
-  ...['07-10', '08-02', '08-03', '08-04', '08-05'].map((day) => ({ ...ALL_DAY, available: false, date: `2027-${day}` })),
+  ...['07-10', '08-02', '08-03', '08-04', '08-05'].map((day) => ({
+    ...ALL_DAY,
+    available: false,
+    date: `2027-${day}`,
+  })),
 ];
 
 async function createAvailableMember(server: DevApi) {
@@ -53,16 +57,28 @@ test('availability, with its sheets', async ({ openApp, server }) => {
 });
 
 test('availability, empty', async ({ openApp, server }) => {
-  const page = await openApp(await addMember(await createOrganization(server)), { screen: ['Availability'] });
+  const page = await openApp(
+    await addMember(await createOrganization(server)),
+    { screen: ['Availability'] },
+  );
   await expect(page.getByText('No hours set yet')).toBeVisible();
   await captureScreen(page, 'empty');
 });
 
 test('availability, loading and error', async ({ openApp, server }) => {
   const { crew } = await createAvailableMember(server);
-  await captureScreen(await openApp(crew, { heldPaths: ['/availability'], screen: ['Availability'] }), 'loading');
+  await captureScreen(
+    await openApp(crew, {
+      heldPaths: ['/availability'],
+      screen: ['Availability'],
+    }),
+    'loading',
+  );
 
-  const page = await openApp(crew, { failingPaths: ['/availability'], screen: ['Availability'] });
+  const page = await openApp(crew, {
+    failingPaths: ['/availability'],
+    screen: ['Availability'],
+  });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'error');
 });
@@ -76,11 +92,16 @@ test('member availability, for a lead', async ({ openApp, server }) => {
   await captureScreen(page, 'member-for-lead');
 });
 
-test('member availability, empty after the trial', async ({ openApp, server }) => {
+test('member availability, empty after the trial', async ({
+  openApp,
+  server,
+}) => {
   const owner = await createOrganization(server);
   const { memberId } = await addMember(owner);
   await server.setClock(getTimeAfter(31 * 24 * 60));
-  const page = await openApp(owner, { screen: ['MemberAvailability', { memberId }] });
+  const page = await openApp(owner, {
+    screen: ['MemberAvailability', { memberId }],
+  });
   await expect(page.getByText('Casey won’t be proposed')).toBeVisible();
   await captureScreen(page, 'member-read-only');
 });

@@ -38,7 +38,7 @@ test('import, from the file to the result', async ({ openApp, server }) => {
   await pressButton(page, /^Location/);
   await captureScreen(page, 'mapping-picker');
   await page.getByRole('radio', { name: 'Where' }).click();
-  await captureScreen(page, 'mapping', { height: 1500 });
+  await captureScreen(page, 'mapping', { height: 1600 });
 
   await pressButton(page, 'Preview import');
   await expect(page.getByText('2 skipped rows')).toBeVisible();
@@ -49,12 +49,23 @@ test('import, from the file to the result', async ({ openApp, server }) => {
 });
 
 test('import, files that need attention', async ({ openApp, server }) => {
-  const page = await openApp(await createOrganization(server), { screen: ['BookingImport'] });
-  await chooseImportFile(page, Buffer.from([0x50, 0x4b, 3, 4]), 'bookings.xlsx');
-  await expect(page.getByText('Save this spreadsheet as CSV first')).toBeVisible();
+  const page = await openApp(await createOrganization(server), {
+    screen: ['BookingImport'],
+  });
+  await chooseImportFile(
+    page,
+    Buffer.from([0x50, 0x4b, 3, 4]),
+    'bookings.xlsx',
+  );
+  await expect(
+    page.getByText('Save this spreadsheet as CSV first'),
+  ).toBeVisible();
   await captureScreen(page, 'not-csv');
 
-  await chooseImportFile(page, [STANDARD_HEADER, 'B-1,Bell gala,Union Hall,07/08/2027 17:00,07/08/2027 23:00,-500']);
+  await chooseImportFile(page, [
+    STANDARD_HEADER,
+    'B-1,Bell gala,Union Hall,07/08/2027 17:00,07/08/2027 23:00,-500',
+  ]);
   await page.getByRole('radio', { name: 'Month first' }).click();
   await captureScreen(page, 'date-order');
 
@@ -66,11 +77,16 @@ test('import, files that need attention', async ({ openApp, server }) => {
 test('import, after the trial', async ({ openApp, server }) => {
   const owner = await createOrganization(server);
   await server.setClock(getTimeAfter(31 * 24 * 60));
-  await captureScreen(await openApp(owner, { screen: ['BookingImport'] }), 'read-only');
+  await captureScreen(
+    await openApp(owner, { screen: ['BookingImport'] }),
+    'read-only',
+  );
 });
 
 test('import settings, first key', async ({ openApp, server }) => {
-  const page = await openApp(await createOrganization(server), { screen: ['ImportSettings'] });
+  const page = await openApp(await createOrganization(server), {
+    screen: ['ImportSettings'],
+  });
   await expect(page.getByText('No imports yet')).toBeVisible();
   await captureScreen(page, 'settings-empty');
 
@@ -82,7 +98,10 @@ test('import settings, first key', async ({ openApp, server }) => {
 test('import settings, with a history', async ({ openApp, server }) => {
   const owner = await createOrganization(server);
   const importKey = await createImportKey(owner);
-  await owner.http.post('/bookings/import', `${STANDARD_HEADER}\nB-9,Bell gala,Union Hall,2027-07-08 17:00,23:00`);
+  await owner.http.post(
+    '/bookings/import',
+    `${STANDARD_HEADER}\nB-9,Bell gala,Union Hall,2027-07-08 17:00,23:00`,
+  );
   await server.setClock(getTimeAfter(2 * 24 * 60));
   await postRecords(owner, importKey, 'clientName=Bell');
   await server.setClock(getTimeAfter(3 * 24 * 60));
@@ -108,9 +127,15 @@ test('import settings, with a history', async ({ openApp, server }) => {
 test('import settings, loading and error', async ({ openApp, server }) => {
   const owner = await createOrganization(server);
   const paths = ['/organization/import-key', '/imports'];
-  await captureScreen(await openApp(owner, { heldPaths: paths, screen: ['ImportSettings'] }), 'settings-loading');
+  await captureScreen(
+    await openApp(owner, { heldPaths: paths, screen: ['ImportSettings'] }),
+    'settings-loading',
+  );
 
-  const page = await openApp(owner, { failingPaths: paths, screen: ['ImportSettings'] });
+  const page = await openApp(owner, {
+    failingPaths: paths,
+    screen: ['ImportSettings'],
+  });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'settings-error');
 });

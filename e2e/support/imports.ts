@@ -6,7 +6,8 @@ import { pickFile } from './app';
 import { pressButton } from './controls';
 import type { Member } from './users';
 
-export const STANDARD_HEADER = 'externalId,clientName,locationName,startsAt,endsAt,priceMinor,crewNeeded,status';
+export const STANDARD_HEADER =
+  'externalId,clientName,locationName,startsAt,endsAt,priceMinor,crewNeeded,status';
 
 export const IMPORT_RECORD: Schema<'ImportRecord'> = {
   clientName: 'Alvarez wedding',
@@ -25,9 +26,17 @@ export async function createImportKey(owner: Member): Promise<string> {
 }
 
 /** Posts as booking software does, and resolves to the status. */
-export async function postRecords(owner: Member, importKey: string, body: unknown): Promise<number> {
-  const http = owner.server.createHttpClient({ Authorization: `Bearer ${importKey}` });
-  const { status } = await http.post('/import/bookings', body, { validateStatus: null });
+export async function postRecords(
+  owner: Member,
+  importKey: string,
+  body: unknown,
+): Promise<number> {
+  const http = owner.server.createHttpClient({
+    Authorization: `Bearer ${importKey}`,
+  });
+  const { status } = await http.post('/import/bookings', body, {
+    validateStatus: null,
+  });
   return status;
 }
 
@@ -37,5 +46,7 @@ export async function chooseImportFile(
   name = 'june-bookings.csv',
 ): Promise<void> {
   const content = Array.isArray(lines) ? lines.join('\r\n') : lines;
-  await pickFile(page, { content, name }, () => pressButton(page, /^Choose (a CSV|another) file$/));
+  await pickFile(page, { content, name }, () =>
+    pressButton(page, /^Choose (a CSV|another) file$/),
+  );
 }

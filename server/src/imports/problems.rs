@@ -84,10 +84,14 @@ impl RowProblem {
 
 /// A row has one error, for the first problem that was found in it.
 #[derive(Debug, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 #[schema(as = ImportRowError)]
 pub struct RowError {
     /// From 1: the row number that a spreadsheet shows, or the position in the JSON array.
     pub row: usize,
+    /// Null when the row has none, or could not be split into fields.
+    #[schema(required)]
+    pub external_id: Option<String>,
     /// Null when the problem concerns the whole row.
     #[schema(required)]
     pub field: Option<Field>,
@@ -105,6 +109,7 @@ impl RowError {
     pub fn for_row(row: usize, problem: RowProblem) -> Self {
         Self {
             row,
+            external_id: None,
             field: None,
             column: None,
             value: None,
@@ -126,6 +131,7 @@ impl RowError {
             .map_or("a value".to_owned(), |value| format!("{value:?}"));
         Self {
             row,
+            external_id: None,
             field: Some(field),
             message: format!("row {row}, {column}: {subject} {}", problem.get_reason()),
             column: Some(column),

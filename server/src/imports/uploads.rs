@@ -30,6 +30,7 @@ use crate::{
 };
 
 const SAMPLE_VALUE_COUNT: usize = 3;
+const SAMPLE_SEARCH_COUNT: usize = 100;
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -101,7 +102,7 @@ pub struct ImportColumns {
 #[serde(rename_all = "camelCase")]
 struct ImportColumn {
     header: String,
-    /// The first three values that are not blank.
+    /// Up to three distinct values.
     sample_values: Vec<String>,
 }
 
@@ -132,6 +133,8 @@ fn describe_columns(table: &Table, remembered: Option<RememberedMapping>) -> Imp
             header: header.clone(),
             sample_values: table
                 .list_values(index)
+                .take(SAMPLE_SEARCH_COUNT)
+                .unique()
                 .take(SAMPLE_VALUE_COUNT)
                 .map(|value| create_excerpt(&value))
                 .collect(),

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ChoiceChip,
@@ -117,14 +118,15 @@ export function DaySheet({
         <Row gap="sm" wrap>
           {WEEKDAYS.filter(({ number }) => number !== weekday.number).map(
             ({ name, number, shortName }) => (
-              <ChoiceChip
-                accessibilityLabel={`Copy to ${name}`}
-                key={number}
-                label={shortName}
-                onPress={() => toggleCopy(number)}
-                role="checkbox"
-                selected={copyWeekdays.includes(number)}
-              />
+              <View key={number} style={styles.chip}>
+                <ChoiceChip
+                  accessibilityLabel={`Copy to ${name}`}
+                  label={shortName}
+                  onPress={() => toggleCopy(number)}
+                  role="checkbox"
+                  selected={copyWeekdays.includes(number)}
+                />
+              </View>
             ),
           )}
         </Row>
@@ -142,3 +144,5 @@ function createDraft(ranges: TimeRange[]): DayDraft {
     mode: hasAllDay ? 'allDay' : 'hours',
   };
 }
+
+const styles = StyleSheet.create({ chip: { flexBasis: '30%', flexGrow: 1 } });

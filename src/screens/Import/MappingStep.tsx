@@ -13,7 +13,7 @@ import {
 } from '@/components';
 import type { ImportDraft, ImportFlow } from '@/hooks/imports';
 import { ErrorNotice } from '@/screens/shared';
-import { joinDetails } from '@/utils';
+import { formatList, joinDetails } from '@/utils';
 
 import { ChooseFileButton } from './ChooseFileButton';
 import {
@@ -93,6 +93,10 @@ export function MappingStep({
     }),
   );
 
+  const missingLabels = SECTIONS.flatMap(({ fields }) => fields)
+    .filter(({ name }) => name in formState.errors)
+    .map(({ label, name }) => label ?? FIELD_LABELS[name]);
+
   const submitMapping = handleSubmit((validValues) =>
     flow.previewImport({
       ...draft,
@@ -106,9 +110,9 @@ export function MappingStep({
       actions={<ChooseFileButton flow={flow} />}
       footer={
         <>
-          {Object.keys(formState.errors).length > 0 && (
+          {missingLabels.length > 0 && (
             <NoticeBanner
-              message="Choose a column for each field marked in red."
+              message={`Choose a column for ${formatList(missingLabels)}.`}
               tone="negative"
             />
           )}

@@ -9,12 +9,18 @@ import { describeRowError, FIELD_LABELS } from './problemText';
 
 interface Props {
   error: Schema<'ImportRowError'>;
-  /** `Record` for data that was not a file. */
-  rowLabel?: 'Record' | 'Row';
+  /** A record from booking software has no row to look up, so its id names it. */
+  isFromFile?: boolean;
 }
 
-export function RowErrorItem({ error, rowLabel = 'Row' }: Props): ReactElement {
-  const { column, field, row } = error;
+export function RowErrorItem({
+  error,
+  isFromFile = true,
+}: Props): ReactElement {
+  const { column, externalId, field, row } = error;
+  const subject = isFromFile
+    ? `Row ${formatNumber(row)}`
+    : `Booking ${externalId ?? `number ${formatNumber(row)}`}`;
   const columnLabel = field && column === field ? FIELD_LABELS[field] : column;
 
   return (
@@ -22,7 +28,7 @@ export function RowErrorItem({ error, rowLabel = 'Row' }: Props): ReactElement {
       <Icon icon={CircleAlert} tone="negative" />
       <Column fill gap="none">
         <AppText variant="bodyStrong">
-          {joinDetails(`${rowLabel} ${formatNumber(row)}`, columnLabel)}
+          {joinDetails(subject, columnLabel)}
         </AppText>
         <AppText tone="muted">{describeRowError(error)}</AppText>
       </Column>

@@ -16,7 +16,7 @@ export function RunErrorsSheet({
   run: Schema<'ImportRun'>;
 }): ReactElement {
   const { errorCount, errors, failure, source } = run;
-  const rowLabel = source === 'csv' ? 'Row' : 'Record';
+  const isFromFile = source === 'csv';
 
   return (
     <BottomSheet
@@ -25,7 +25,7 @@ export function RunErrorsSheet({
       title={
         failure
           ? 'Import failed'
-          : `${formatCount(errorCount, rowLabel.toLowerCase())} skipped`
+          : `${formatCount(errorCount, isFromFile ? 'row' : 'booking')} skipped`
       }
       visible
     >
@@ -33,7 +33,7 @@ export function RunErrorsSheet({
         <NoticeBanner {...describeRefusal(failure)} tone="negative" />
       )}
       {errors.map((error) => (
-        <RowErrorItem error={error} key={error.row} rowLabel={rowLabel} />
+        <RowErrorItem error={error} isFromFile={isFromFile} key={error.row} />
       ))}
       {!failure && errorCount > errors.length && (
         <AppText tone="muted">

@@ -65,13 +65,13 @@ export function StartStep({
         <ListRow
           icon={FileDown}
           onPress={isPending ? undefined : shareTemplate}
-          subtitle="A file to fill in, with one example"
+          subtitle="A CSV file to fill in"
           title="Share the template"
         />
         <ListRow
           icon={Plug}
           onPress={() => navigation.navigate('ImportSettings')}
-          subtitle="Import automatically, and see past imports"
+          subtitle="Import without a file"
           title="Connect your software"
         />
       </ListCard>

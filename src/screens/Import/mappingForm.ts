@@ -5,7 +5,7 @@ import type { ColumnMapping } from '@/hooks/imports';
 /** The value of a field that has no column. */
 export const NO_COLUMN = '';
 
-const requiredColumn = z.string().min(1, 'Choose a column.');
+const requiredColumn = z.string().min(1, 'Every booking needs this.');
 
 export const mappingSchema = z
   .object({

@@ -50,8 +50,10 @@ const ROW_MESSAGES: Record<
   negative_price: (value) => `${value} is below zero.`,
   repeated_time: (value) =>
     `${value} happens twice, because the clocks go back that night. Add the time difference, like 01:30 GMT-4.`,
-  rounded_id: (value) => `A spreadsheet shortened this ID to ${value}. Export again, and don’t open the file before importing it.`,
-  serial_date: (value) => `${value} is a date shown as a number. Format the column as a date and save the file again.`,
+  rounded_id: (value) =>
+    `A spreadsheet shortened this ID to ${value}. Export again, and don’t open the file before importing it.`,
+  serial_date: (value) =>
+    `${value} is a date shown as a number. Format the column as a date and save the file again.`,
   skipped_time: (value) =>
     `${value} doesn’t exist, because the clocks go forward that night.`,
   unknown_status: (value) =>
@@ -95,7 +97,7 @@ export function describeRefusal({ column, problem, row }: FileRefusal): {
     ],
     spreadsheet: [
       'Save this spreadsheet as CSV first',
-      'In Excel, choose File, Save As, CSV. In Numbers, choose Export, CSV. In Google Sheets, choose File, Download, CSV.',
+      'Excel: File › Save As › CSV\nNumbers: Export › CSV\nGoogle Sheets: File › Download › CSV',
     ],
     too_large: [
       'This is too large',

@@ -13,7 +13,7 @@ use unicode_normalization::UnicodeNormalization;
 
 use super::{
     fields::Field,
-    problems::{FileError, FileProblem, RowError, RowProblem},
+    problems::{FileError, FileProblem, RowError, RowProblem, create_excerpt},
 };
 
 pub const MAX_BODY_BYTES: usize = 10 * 1024 * 1024;
@@ -67,7 +67,10 @@ impl RawRecord {
         mapping: &ColumnMapping,
     ) -> RowError {
         let column = mapping.get_column(field).unwrap_or(field.get_name());
-        RowError::for_field(self.row, field, column, self.get_value(field), problem)
+        RowError {
+            external_id: self.get_value(Field::ExternalId).map(create_excerpt),
+            ..RowError::for_field(self.row, field, column, self.get_value(field), problem)
+        }
     }
 }
 

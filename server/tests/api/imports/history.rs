@@ -34,6 +34,7 @@ async fn run_without_a_valid_row_is_recorded() {
 
     response.expect_invalid_field("clientName");
     let runs = company.owner.get_items("/imports").await;
+    assert_eq!(runs[0]["errors"][0]["externalId"], "B-1");
     assert_eq!(runs[0]["errors"][0]["problem"], "invalid_text");
 }
 
