@@ -64,7 +64,7 @@ export function DateTimeInput({
 }
 
 /** Presents the platform's picker while mounted. */
-export function DateTimePickerSheet({
+function DateTimePickerSheet({
   label,
   onChange,
   onClose,

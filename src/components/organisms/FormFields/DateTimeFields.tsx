@@ -1,23 +1,19 @@
-import Calendar from 'lucide-react-native/icons/calendar';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/atoms';
-import { FieldFrame, PickerButton } from '@/components/molecules';
+import { FieldFrame } from '@/components/molecules';
 import {
   combineDateAndTime,
-  formatDateRange,
   formatTimeZone,
   formatZoneSuffix,
   getToday,
   joinDetails,
   parseDateTime,
   splitInstant,
-  type DateRange,
 } from '@/utils';
 
-import { DateRangeSheet, type DateRangeLimits } from '../DateRangeSheet';
 import { DateTimeInput } from '../DateTimeInput';
 import type { FieldProps } from './types';
 
@@ -29,19 +25,33 @@ type StringFieldProps<TValues extends FieldValues, TOutput> = FieldProps<
   string
 >;
 
-/** Holds `YYYY-MM-DD`, or "" while empty. */
-export function DateField<TValues extends FieldValues, TOutput>(
-  props: DateLimits &
-    StringFieldProps<TValues, TOutput> & { timeZone?: string },
-): ReactElement {
-  return <WallClockField {...props} mode="date" />;
-}
+/** Holds `YYYY-MM-DD`, or "" while empty. `timeZone` decides which day is today. */
+export function DateField<TValues extends FieldValues, TOutput>({
+  control,
+  hint,
+  name,
+  timeZone,
+  ...inputProps
+}: DateLimits &
+  StringFieldProps<TValues, TOutput> & { timeZone?: string }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
 
-/** Holds `HH:MM`, or "" while empty. */
-export function TimeField<TValues extends FieldValues, TOutput>(
-  props: StringFieldProps<TValues, TOutput>,
-): ReactElement {
-  return <WallClockField {...props} mode="time" />;
+  return (
+    <FieldFrame
+      error={fieldState.error?.message}
+      hint={hint}
+      label={inputProps.label}
+    >
+      <DateTimeInput
+        {...inputProps}
+        initialValue={getToday(timeZone)}
+        invalid={fieldState.invalid}
+        mode="date"
+        onChange={field.onChange}
+        value={field.value}
+      />
+    </FieldFrame>
+  );
 }
 
 /**
@@ -112,72 +122,6 @@ export function DateTimeField<TValues extends FieldValues, TOutput>({
           />
         </View>
       </Row>
-    </FieldFrame>
-  );
-}
-
-export function DateRangeField<TValues extends FieldValues, TOutput>({
-  control,
-  disabled,
-  hint,
-  label,
-  name,
-  ...limits
-}: DateRangeLimits & FieldProps<TValues, TOutput, DateRange>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const [isOpen, setIsOpen] = useState(false);
-
-  return (
-    <FieldFrame error={fieldState.error?.message} hint={hint} label={label}>
-      <PickerButton
-        disabled={disabled}
-        icon={Calendar}
-        invalid={fieldState.invalid}
-        label={label}
-        onPress={() => setIsOpen(true)}
-        placeholder="Dates"
-        valueText={formatDateRange(field.value)}
-      />
-      <DateRangeSheet
-        {...limits}
-        onChange={field.onChange}
-        onClose={() => setIsOpen(false)}
-        title={label}
-        value={field.value}
-        visible={isOpen}
-      />
-    </FieldFrame>
-  );
-}
-
-function WallClockField<TValues extends FieldValues, TOutput>({
-  control,
-  hint,
-  name,
-  timeZone,
-  ...inputProps
-}: DateLimits &
-  StringFieldProps<TValues, TOutput> & {
-    mode: 'date' | 'time';
-    timeZone?: string;
-  }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-
-  return (
-    <FieldFrame
-      error={fieldState.error?.message}
-      hint={hint}
-      label={inputProps.label}
-    >
-      <DateTimeInput
-        {...inputProps}
-        initialValue={
-          inputProps.mode === 'date' ? getToday(timeZone) : undefined
-        }
-        invalid={fieldState.invalid}
-        onChange={field.onChange}
-        value={field.value}
-      />
     </FieldFrame>
   );
 }
