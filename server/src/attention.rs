@@ -15,6 +15,7 @@ use crate::{
     http::Json,
     shifts::timing::{MAX_SHIFT_DURATION, get_missing_checkout_cutoff, get_no_show_cutoff},
     state::AppState,
+    time_entries::get_editable_roles,
     time_zones::get_local_date,
 };
 
@@ -204,12 +205,13 @@ async fn load_missing_checkouts(
            JOIN members ON members.id = shifts.member_id
            LEFT JOIN bookings ON bookings.id = shifts.booking_id
            WHERE time_entries.organization_id = $1 AND ($2::uuid[] IS NULL OR shifts.location_id = ANY($2))
-             AND check_out_at IS NULL AND shifts.ends_at <= $3
+             AND check_out_at IS NULL AND shifts.ends_at <= $3 AND members.role = ANY($5)
            ORDER BY shifts.starts_at, shifts.id LIMIT $4"#,
         caller.organization_id,
         caller.get_location_scope(),
         get_missing_checkout_cutoff(caller.now).to_sqlx(),
         MAX_LISTED_ITEMS,
+        get_editable_roles(caller.role) as &[Role],
     )
     .fetch_all(db)
     .await
@@ -244,7 +246,7 @@ async fn count_unapproved_entries(
            JOIN shifts ON shifts.id = time_entries.shift_id
            WHERE time_entries.organization_id = $1 AND ($2::uuid[] IS NULL OR location_id = ANY($2))
              AND check_out_at IS NOT NULL AND NOT approved AND accounting_date >= $3
-             AND time_entries.member_id IS DISTINCT FROM $4
+             AND (SELECT role FROM members WHERE id = time_entries.member_id) = ANY($4)
              AND NOT EXISTS (
                  SELECT FROM pay_periods
                  WHERE organization_id = $1 AND locked AND accounting_date BETWEEN start_date AND end_date
@@ -252,7 +254,7 @@ async fn count_unapproved_entries(
         caller.organization_id,
         caller.get_location_scope(),
         first_date.to_sqlx(),
-        (caller.role == Role::Lead).then_some(caller.member_id),
+        get_editable_roles(caller.role) as &[Role],
     )
     .fetch_one(db)
     .await

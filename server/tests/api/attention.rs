@@ -117,6 +117,36 @@ async fn unapproved_entries_report_their_dates() {
 }
 
 #[tokio::test]
+async fn lead_is_not_asked_to_approve_another_leads_entry() {
+    let app = TestApp::start().await;
+    let company = app.create_company().await;
+    let (lead, other_lead) = (
+        company.add_lead("Priya Nair", None).await,
+        company.add_lead("Marcus Webb", None).await,
+    );
+    let location_id = company.create_location("Harbor Loft").await;
+    let shift_id = company
+        .create_shift(
+            &location_id,
+            &other_lead,
+            "2027-06-12 17:00",
+            "2027-06-12 21:00",
+        )
+        .await;
+
+    company
+        .work_shift(
+            &other_lead,
+            &shift_id,
+            "2027-06-12 17:00",
+            "2027-06-12 21:00",
+        )
+        .await;
+
+    assert_eq!(get_count(&lead, "unapprovedEntries").await, 0);
+}
+
+#[tokio::test]
 async fn imported_draft_location_is_listed_once() {
     let app = TestApp::start().await;
     let company = app.create_company().await;
