@@ -31,7 +31,7 @@ const DEVICE_STATES: [
   [
     'outside',
     'You are 238 m from the site',
-    { position: { lat: 40.0014, lng: -73.997_89 } },
+    { position: { lat: 40.0014, lng: -73.99789 } },
   ],
   ['too-imprecise', 'Location too imprecise.', { accuracy: 850 }],
   ['permission-denied', 'Location access is off', { permission: 'blocked' }],

@@ -44,8 +44,8 @@ export function getStackNames(role: Role): ScreenName[] {
 export function getRoutes<Name extends ScreenName>(
   names: readonly Name[],
 ): { component: ComponentType; name: Name }[] {
-  return names.flatMap((name) => {
-    const component = screenComponents[name] as ComponentType | undefined;
-    return component ? [{ component, name }] : [];
-  });
+  return names.map((name) => ({
+    component: screenComponents[name] as ComponentType,
+    name,
+  }));
 }

@@ -59,68 +59,53 @@ import { TimesheetsScreen } from '@/screens/Timesheets';
 
 import type { ScreenName, ScreenProps } from './types';
 
-export type ScreenComponents = {
-  [Name in ScreenName]?: ComponentType<ScreenProps<Name>>;
+type ScreenComponents = {
+  [Name in ScreenName]: ComponentType<ScreenProps<Name>>;
 };
 
 /** The component of each route. routes.ts decides where a route appears. */
 export const screenComponents: ScreenComponents = {
-  // Account and team
-  Crew: CrewScreen,
-  InviteMember: InviteMemberScreen,
-  MemberDetail: MemberDetailScreen,
   AcceptInvite: AcceptInviteScreen,
-  CodeEntry: CodeEntryScreen,
-  CreateOrganization: CreateOrganizationScreen,
-  DeleteAccount: DeleteAccountScreen,
-  More: MoreScreen,
-  OrganizationSettings: OrganizationSettingsScreen,
-  Profile: ProfileScreen,
-  Settings: SettingsScreen,
-  SignIn: SignInScreen,
-
-  // Shifts
+  AutoStaff: AutoStaffScreen,
+  Availability: AvailabilityScreen,
   Board: BoardScreen,
-  CheckIn: CheckInScreen,
-  CheckOut: CheckOutScreen,
-  Home: HomeScreen,
-  OnShift: OnShiftScreen,
-  ShiftDetail: ShiftDetailScreen,
-
-  // Bookings and locations
   BookingDetail: BookingDetailScreen,
   BookingForm: BookingFormScreen,
+  BookingImport: BookingImportScreen,
   Bookings: BookingsScreen,
+  CalendarFeed: CalendarFeedScreen,
+  CheckIn: CheckInScreen,
+  CheckOut: CheckOutScreen,
+  CodeEntry: CodeEntryScreen,
+  CreateOrganization: CreateOrganizationScreen,
+  Crew: CrewScreen,
   CrewPicker: CrewPickerScreen,
+  DeleteAccount: DeleteAccountScreen,
+  FindCover: FindCoverScreen,
+  Home: HomeScreen,
+  Hours: HoursScreen,
+  ImportSettings: ImportSettingsScreen,
+  Inbox: InboxScreen,
+  InviteMember: InviteMemberScreen,
   LocationForm: LocationFormScreen,
   Locations: LocationsScreen,
-  ShiftForm: ShiftFormScreen,
-  StandaloneShifts: StandaloneShiftsScreen,
-
-  // Import and availability
-  Availability: AvailabilityScreen,
-  BookingImport: BookingImportScreen,
-  ImportSettings: ImportSettingsScreen,
   MemberAvailability: MemberAvailabilityScreen,
-
-  // Timesheets
-  Hours: HoursScreen,
-  Reliability: ReliabilityScreen,
-  TimeEntryForm: TimeEntryFormScreen,
-  TimesheetDetail: TimesheetDetailScreen,
-  Timesheets: TimesheetsScreen,
-
-  // Payroll and reports
+  MemberDetail: MemberDetailScreen,
+  More: MoreScreen,
+  OnShift: OnShiftScreen,
+  OrganizationSettings: OrganizationSettingsScreen,
   Payroll: PayrollScreen,
   PayrollMember: PayrollMemberScreen,
   PaySchedule: PayScheduleScreen,
+  Profile: ProfileScreen,
+  Reliability: ReliabilityScreen,
   Reports: ReportsScreen,
-
-  // Staffing
-  AutoStaff: AutoStaffScreen,
-  FindCover: FindCoverScreen,
-
-  // Notifications
-  CalendarFeed: CalendarFeedScreen,
-  Inbox: InboxScreen,
+  Settings: SettingsScreen,
+  ShiftDetail: ShiftDetailScreen,
+  ShiftForm: ShiftFormScreen,
+  SignIn: SignInScreen,
+  StandaloneShifts: StandaloneShiftsScreen,
+  TimeEntryForm: TimeEntryFormScreen,
+  TimesheetDetail: TimesheetDetailScreen,
+  Timesheets: TimesheetsScreen,
 };
