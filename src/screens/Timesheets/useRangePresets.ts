@@ -18,15 +18,21 @@ export function useRangePresets(): [DateRangePreset, ...DateRangePreset[]] {
       : [];
   });
 
-  return [
-    {
-      label: 'This week and last',
-      range: {
-        from: getCalendarRange('week', today, -1).from,
-        to: getCalendarRange('week', today).to,
-      },
-    },
+  const defaultRange = {
+    from: getCalendarRange('week', today, -1).from,
+    to: getCalendarRange('week', today).to,
+  };
+  // A biweekly pay period can equal the default, and two presets would then show as selected.
+  const otherPresets = [
     ...periodPresets,
     ...buildDateRangePresets(timezone),
+  ].filter(
+    ({ range }) =>
+      range.from !== defaultRange.from || range.to !== defaultRange.to,
+  );
+
+  return [
+    { label: 'This week and last', range: defaultRange },
+    ...otherPresets,
   ];
 }
