@@ -18,7 +18,8 @@ pub async fn serve(listener: TcpListener, router: Router, state: AppState) -> io
             tracing::warn!(%error, "failed to set TCP_NODELAY");
         }
     });
-    let server = axum::serve(listener, router)
+    // Given the router itself, axum copies its whole routing table for each connection.
+    let server = axum::serve(listener, router.into_make_service())
         .with_graceful_shutdown(state.shutdown.clone().cancelled_owned());
     let deadline = async {
         state.shutdown.cancelled().await;

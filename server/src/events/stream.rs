@@ -107,11 +107,11 @@ impl Subscriber {
         loop {
             let signal = timeout(EXPIRY_CHECK_INTERVAL, self.subscription.receive_signal()).await;
             if self.state.now() >= self.authorization.expires_at {
-                self.renew_authorization().await?;
+                Box::pin(self.renew_authorization()).await?;
             }
             match signal {
                 Ok(Signal::AccessChange | Signal::Gap) => {
-                    self.renew_authorization().await?;
+                    Box::pin(self.renew_authorization()).await?;
                     return Ok(LiveEvent { topic: None });
                 }
                 Ok(Signal::Change(change)) if is_visible(&change, &self.authorization.caller) => {
@@ -124,6 +124,7 @@ impl Subscriber {
         }
     }
 
+    /// Callers box this future. Inline, its size would stay allocated for every idle stream.
     async fn renew_authorization(&mut self) -> ApiResult<()> {
         let mut db = self.state.pool.acquire().await?;
         self.authorization =
