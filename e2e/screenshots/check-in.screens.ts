@@ -84,7 +84,7 @@ test('check-in, refused by the schedule', async ({ openApp, server }) => {
     page,
     laterShift.id,
     'too-early',
-    'It’s too early to check in',
+    'Too early to check in',
   );
 
   await server.setClock(getTimeAfter(350));
@@ -161,4 +161,17 @@ test('on shift, late with a mocked position, then forgotten', async ({
   await openScreen(page, 'CheckOut', { shiftId: shift.id });
   await expect(page.getByText('Left at')).toBeVisible();
   await captureScreen(page, 'check-out-forgotten');
+});
+
+test('on shift, in another time zone', async ({ openApp, server }) => {
+  const { crew, shift } = await createEventNight(server, undefined, {
+    timezone: 'America/Los_Angeles',
+  });
+  await checkIn(crew, shift);
+  await server.setClock(getTimeAfter(143));
+  const page = await openApp(crew, {
+    screen: ['OnShift', { shiftId: shift.id }],
+  });
+  await expect(page.getByText('of 6 h')).toBeVisible();
+  await captureScreen(page, 'on-shift-other-zone');
 });

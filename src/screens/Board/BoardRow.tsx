@@ -71,7 +71,10 @@ function EventHeader({
               {venue.name}
             </AppText>
           )}
-          <AppText tone="muted" variant="caption">
+          <AppText
+            tone={venue ? 'muted' : 'default'}
+            variant={venue ? 'caption' : 'captionStrong'}
+          >
             {joinDetails(
               clientName,
               !isToday && formatDate(startsAt, timeZone, 'short'),

@@ -61,7 +61,6 @@ export function BoardScreen(): ReactElement {
             title="No shifts today"
           />
         }
-        errorMessage="The board couldn’t be loaded."
         footer={<UpcomingDrafts drafts={board?.upcomingDrafts ?? []} />}
         getGroupKey={(item) => item.locationId}
         header={

@@ -118,7 +118,7 @@ test('a permission granted in the settings is noticed without reading the positi
 });
 
 test.each([
-  [-21, 'It’s too early to check in'],
+  [-21, 'Too early to check in'],
   [251, 'This shift has ended'],
 ])(
   '%i minutes later on the server, it refuses without reading the position',

@@ -115,7 +115,7 @@ export function explainRefusal(
       return {
         icon: Clock,
         message: `Check-in opens at ${formatTime(shift.checkInOpensAt, timezone)} on ${formatDate(shift.checkInOpensAt, timezone, 'full')}.`,
-        title: 'It’s too early to check in',
+        title: 'Too early to check in',
       };
     }
     case 'too_imprecise': {

@@ -23,7 +23,7 @@ import { TeamOverview } from './TeamOverview';
 const CLOCK_INTERVAL_MS = 15_000;
 
 export function HomeScreen(): ReactElement {
-  const { displayName, role } = useMembership();
+  const { displayName, role, timezone } = useMembership();
   const queryClient = useQueryClient();
   const query = useOwnShifts();
   const now = useNow(CLOCK_INTERVAL_MS);
@@ -33,14 +33,13 @@ export function HomeScreen(): ReactElement {
     <TabScreen
       actions={<InboxButton />}
       onRefresh={() => invalidateTopics(queryClient, TOPICS)}
-      subtitle={formatDate(toIsoInstant(now), undefined, 'full')}
+      subtitle={formatDate(toIsoInstant(now), timezone, 'full')}
       title={`Hi, ${getFirstName(displayName)}`}
     >
       <TrialBanner />
       <PendingInvites />
       <SetupChecklist />
       <QueryContent
-        errorMessage="Your shifts couldn’t be loaded."
         query={query}
         skeleton={
           <Column>
