@@ -82,6 +82,33 @@ test('a failed save keeps the input', async ({ openApp, server }) => {
   await expect(clientInput).toHaveValue('Bell gala');
 });
 
+test('an open form follows another change and keeps its own', async ({
+  openApp,
+  server,
+}) => {
+  const { booking, owner } = await createStaffedBooking(server);
+  const page = await openApp(owner, {
+    screen: ['BookingForm', { bookingId: booking.id }],
+  });
+  const path = { id: booking.id };
+  await page.getByRole('textbox', { name: 'Client' }).fill('Bell gala');
+
+  await owner.api.patch('/bookings/{id}', {
+    body: { priceMinor: 65_000 },
+    path,
+  });
+  await expect(
+    page.getByRole('textbox', { name: 'Package price' }),
+  ).toHaveValue('650');
+  await page.getByRole('button', { name: 'Save booking' }).click();
+
+  await expect(page.getByText('Booking saved')).toBeVisible();
+  expect(await owner.api.get('/bookings/{id}', { path })).toMatchObject({
+    clientName: 'Bell gala',
+    priceMinor: 65_000,
+  });
+});
+
 test('a listed booking opens offline', async ({ openApp, server }) => {
   const { owner } = await createStaffedBooking(server);
   const page = await openApp(owner, { screen: ['Bookings'] });

@@ -6,10 +6,11 @@ import {
   getTimeAfter,
   openScreen,
   pickFieldValue,
+  pressButton,
   signInAs,
   test,
 } from '../support';
-import { createTroubledBooking, pressButton } from './bookingScenes';
+import { createTroubledBooking } from './bookingScenes';
 
 test('crew picker, after the start', async ({ openApp, server }) => {
   const owner = await signInAs(server, 'owner');
@@ -107,7 +108,7 @@ test('shifts without a booking', async ({ openApp, server }) => {
   await captureScreen(page, 'shift-new');
 
   await pickFieldValue(page, 'Start time', '10:00');
-  await pressButton(page, /^Crew member/);
+  await page.getByRole('button', { name: /^Crew member/ }).click();
   await captureScreen(page, 'shift-member');
 
   await page.getByRole('radio', { name: /Casey Crew/ }).click();

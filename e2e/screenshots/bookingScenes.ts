@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import type { DevApi } from '../../dev/DevApi';
 import {
   addBooking,
@@ -12,13 +10,6 @@ import {
 import { LONG_NAMES } from './eventNight';
 
 export const AFTER_TRIAL = getTimeAfter(31 * 24 * 60);
-
-export async function pressButton(
-  page: Page,
-  name: RegExp | string,
-): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
 
 /**
  * Creates a booking with long names at a draft location, which starts 10 minutes after START_TIME.

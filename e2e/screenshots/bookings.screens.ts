@@ -5,15 +5,12 @@ import {
   getTimeAfter,
   openScreen,
   pickFieldValue,
+  pressButton,
   setOffline,
   signInAs,
   test,
 } from '../support';
-import {
-  AFTER_TRIAL,
-  createTroubledBooking,
-  pressButton,
-} from './bookingScenes';
+import { AFTER_TRIAL, createTroubledBooking } from './bookingScenes';
 import { LONG_NAMES } from './eventNight';
 
 test('bookings', async ({ openApp, server }) => {
@@ -105,7 +102,7 @@ test('booking detail, with long names, a decline and no pin', async ({
   await expect(page.getByTestId('booking-card')).toBeVisible();
   await captureScreen(page, 'long-names');
 
-  await pressButton(page, `${LONG_NAMES.client},`);
+  await page.getByRole('button', { name: `${LONG_NAMES.client},` }).click();
   await expect(page.getByText('2 open seats')).toBeVisible();
   await captureScreen(page, 'detail-long-names', { height: 1350 });
 
@@ -120,7 +117,10 @@ test('booking detail, with long names, a decline and no pin', async ({
   await pressButton(page, 'Cancel booking');
   await captureScreen(page, 'cancel');
 
-  await pressButton(page, 'Cancel booking');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Cancel booking' })
+    .click();
   await expect(page.getByText('Booking cancelled')).toBeVisible();
   await expect(page.getByText('Booking cancelled')).toBeHidden();
   await captureScreen(page, 'detail-cancelled');
@@ -150,7 +150,7 @@ test('bookings, after the trial', async ({ openApp, server }) => {
   await expect(page.getByTestId('booking-card')).toBeVisible();
   await captureScreen(page, 'read-only');
 
-  await pressButton(page, `${LONG_NAMES.client},`);
+  await page.getByRole('button', { name: `${LONG_NAMES.client},` }).click();
   await expect(page.getByText('Notes for the crew')).toBeVisible();
   await captureScreen(page, 'detail-read-only');
 });

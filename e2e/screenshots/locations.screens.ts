@@ -4,15 +4,12 @@ import {
   createStaffedBooking,
   expect,
   openScreen,
+  pressButton,
   setOffline,
   signInAs,
   test,
 } from '../support';
-import {
-  AFTER_TRIAL,
-  createTroubledBooking,
-  pressButton,
-} from './bookingScenes';
+import { AFTER_TRIAL, createTroubledBooking } from './bookingScenes';
 
 test('locations', async ({ openApp, server }) => {
   const page = await openApp(await signInAs(server, 'owner'), {
@@ -23,7 +20,7 @@ test('locations', async ({ openApp, server }) => {
   ).toBeVisible();
   await captureScreen(page, 'list');
 
-  await pressButton(page, /Harbor Loft.* m$/);
+  await page.getByRole('button', { name: /Harbor Loft.* m$/ }).click();
   await expect(page.getByRole('slider')).toBeVisible();
   await captureScreen(page, 'form');
 
@@ -59,14 +56,14 @@ test('locations, a draft with long names', async ({ openApp, server }) => {
   await expect(page.getByText('Check-in blocked')).toBeVisible();
   await captureScreen(page, 'list-long-names');
 
-  await pressButton(page, /Place pin/);
+  await page.getByRole('button', { name: /Place pin/ }).click();
   await expect(page.getByRole('slider')).toBeVisible();
   await captureScreen(page, 'form-draft');
 
   await pressButton(page, 'Delete location');
   await captureScreen(page, 'delete');
 
-  await pressButton(page, /^Delete$/);
+  await page.getByRole('button', { exact: true, name: 'Delete' }).click();
   await expect(page.getByText(/can’t be deleted/)).toBeVisible();
   await captureScreen(page, 'delete-blocked');
 });

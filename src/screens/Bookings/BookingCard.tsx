@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { sizes, spacing } from '@/assets/theme';
 import {
@@ -35,6 +35,9 @@ import {
 } from './bookingState';
 import { SeatsChip } from './SeatsChip';
 
+/** Below this window width, fewer avatars leave room for the chips beside them. */
+const MIN_WIDTH_FOR_ALL_AVATARS = 370;
+
 export const BookingCard = memo(function BookingCard({
   booking,
 }: {
@@ -42,6 +45,7 @@ export const BookingCard = memo(function BookingCard({
 }): ReactElement {
   const navigation = useNavigation();
   const membership = useMembership();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ALL_AVATARS;
   const {
     clientName,
     crew,
@@ -112,7 +116,9 @@ export const BookingCard = memo(function BookingCard({
           </Row>
         </Touchable>
         <Row gap="sm" wrap>
-          {names.length > 0 && <AvatarStack names={names} />}
+          {names.length > 0 && (
+            <AvatarStack maxCount={isNarrow ? 2 : 4} names={names} />
+          )}
           {names.length === 0 && countOpenSeats(booking) > 0 && <EmptySeat />}
           <Row gap="sm" justify="flex-end" style={styles.chips} wrap>
             {!booking.locationPinned && isActive(booking) && (

@@ -95,7 +95,7 @@ export function PinFields({ control, disabled }: Props): ReactElement {
             <StatusChip
               label={
                 pin
-                  ? 'Tap or drag to move the pin'
+                  ? 'Tap the map to move the pin'
                   : 'Tap the map to place the pin'
               }
               tone="muted"
