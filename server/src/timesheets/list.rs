@@ -136,9 +136,9 @@ async fn list_shift_ids(
                   display_name AS "member_name!", shift_id AS "shift_id!"
            FROM (
                SELECT coalesce(bookings.starts_at, listed.starts_at) AS event_starts_at,
-                      coalesce(booking_id, shift_id) AS event_id, shift_id,
-                      (SELECT display_name FROM members WHERE id = listed.member_id) AS display_name
+                      coalesce(booking_id, shift_id) AS event_id, display_name, shift_id
                FROM list_timesheet_rows($1, $2, $3, $4, $5, $6, $7, $8, $9) AS listed
+               JOIN members ON members.id = listed.member_id AND members.organization_id = $1
                LEFT JOIN bookings ON bookings.id = listed.booking_id
                WHERE (is_flagged OR NOT $10) AND (is_unapproved OR NOT $11)
            ) AS keys
@@ -188,7 +188,7 @@ async fn load_totals(
                   count(*) FILTER (WHERE is_unapproved) AS "unapproved_count!",
                   count(*) FILTER (
                       WHERE is_unapproved AND NOT is_flagged
-                        AND (SELECT role FROM members WHERE id = listed.member_id) = ANY($10)
+                        AND member_id IN (SELECT id FROM members WHERE organization_id = $1 AND role = ANY($10))
                         AND NOT EXISTS (
                             SELECT FROM pay_periods
                             WHERE organization_id = $1 AND locked AND accounting_date BETWEEN start_date AND end_date
