@@ -7,8 +7,9 @@ use jiff::{Timestamp, civil::Date, tz::TimeZone};
 use serde::Deserialize;
 use utoipa::{
     IntoParams, PartialSchema, ToSchema,
-    openapi::{KnownFormat, ObjectBuilder, RefOr, Schema, SchemaFormat, Type},
+    openapi::{ArrayBuilder, KnownFormat, ObjectBuilder, RefOr, Schema, SchemaFormat, Type},
 };
+use uuid::Uuid;
 
 use crate::{
     clock::truncate_to_microseconds,
@@ -137,6 +138,38 @@ fn validate_text(text: &str, length_range: RangeInclusive<usize>) -> Result<Stri
         return Err("must not contain U+0000".to_owned());
     }
     Ok(text.to_owned())
+}
+
+const MAX_ID_COUNT: usize = 1000;
+
+define_value!(
+    IdList(Vec<Uuid>) from "Vec<Uuid>",
+    Schema::from(
+        ArrayBuilder::new()
+            .items(ObjectBuilder::new().schema_type(Type::String).format(Some(SchemaFormat::KnownFormat(KnownFormat::Uuid))))
+            .max_items(Some(MAX_ID_COUNT))
+            .build()
+    )
+);
+
+impl TryFrom<Vec<Uuid>> for IdList {
+    type Error = String;
+
+    fn try_from(ids: Vec<Uuid>) -> Result<Self, String> {
+        if ids.len() > MAX_ID_COUNT {
+            return Err(format!(
+                "must have at most {MAX_ID_COUNT} items, got {}",
+                ids.len()
+            ));
+        }
+        Ok(Self(ids))
+    }
+}
+
+impl IdList {
+    pub fn as_slice(&self) -> &[Uuid] {
+        &self.0
+    }
 }
 
 const SUPPORTED_YEARS: RangeInclusive<i16> = 2000..=2099;

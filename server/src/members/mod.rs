@@ -26,7 +26,7 @@ use crate::{
     invites::send_invite,
     messaging::Identifier,
     state::AppState,
-    values::{HourlyRateMinor, Name, ShortText},
+    values::{HourlyRateMinor, IdList, Name, ShortText},
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -83,7 +83,7 @@ struct NewMember {
     role: Role,
     hourly_rate_minor: HourlyRateMinor,
     /// A lead's locations. Null or absent is all locations, including future ones.
-    location_ids: Option<Vec<Uuid>>,
+    location_ids: Option<IdList>,
 }
 
 /// Creates the member, who can be staffed at once, and sends the invitation.
@@ -99,7 +99,8 @@ async fn invite_member(
     if let Some(member) = model::find_member(&mut tx, &caller, id).await? {
         return Ok(Json(member));
     }
-    require_locations(&mut tx, &caller, request.location_ids.as_deref()).await?;
+    let location_ids = request.location_ids.as_ref().map(IdList::as_slice);
+    require_locations(&mut tx, &caller, location_ids).await?;
     require_no_membership(&mut tx, &caller, &request.identifier).await?;
 
     let (first_name, last_name) = split_name(&request.display_name);
@@ -114,10 +115,7 @@ async fn invite_member(
         first_name,
         last_name,
         request.role,
-        request
-            .location_ids
-            .as_deref()
-            .filter(|_| request.role == Role::Lead),
+        location_ids.filter(|_| request.role == Role::Lead),
         caller.now.to_sqlx(),
     )
     .execute(&mut *tx)

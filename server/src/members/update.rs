@@ -15,7 +15,7 @@ use crate::{
     error::{ApiError, ApiResult, ErrorCode},
     events::{Change, Topic, publish_access_change, publish_change},
     http::{Json, Path, deserialize_nullable},
-    values::{BoundedTimestamp, HourlyRateMinor, Name, ShortText},
+    values::{BoundedTimestamp, HourlyRateMinor, IdList, Name, ShortText},
 };
 
 #[derive(Default, PartialEq, Deserialize, ToSchema)]
@@ -32,8 +32,8 @@ pub struct MemberUpdate {
     active: Option<bool>,
     /// A lead's locations. Null is all locations, including future ones.
     #[serde(default, deserialize_with = "deserialize_nullable")]
-    #[schema(value_type = Option<Vec<Uuid>>)]
-    location_ids: Option<Option<Vec<Uuid>>>,
+    #[schema(value_type = Option<IdList>)]
+    location_ids: Option<Option<IdList>>,
 }
 
 impl MemberUpdate {
@@ -71,13 +71,18 @@ pub async fn update_member(
         return Err(ApiError::new(ErrorCode::InvalidState, message));
     }
     if let Some(location_ids) = &update.location_ids {
-        require_locations(&mut tx, &caller, location_ids.as_deref()).await?;
+        require_locations(
+            &mut tx,
+            &caller,
+            location_ids.as_ref().map(IdList::as_slice),
+        )
+        .await?;
     }
 
     let role = update.role.unwrap_or(member.role);
     let location_ids = update
         .location_ids
-        .unwrap_or(member.location_ids)
+        .map_or(member.location_ids, |ids| ids.map(Vec::from))
         .filter(|_| role == Role::Lead);
     let user_id = sqlx::query_scalar!(
         "UPDATE members SET

@@ -8,7 +8,7 @@ const MAX_LENGTH: usize = 254;
 /// E.164.
 #[derive(Clone, Debug, PartialEq, Eq, Deserialize, ToSchema)]
 #[serde(try_from = "String")]
-#[schema(examples("mia@example.test", "+12125550142"))]
+#[schema(max_length = 254, examples("mia@example.test", "+12125550142"))]
 pub struct Identifier(String);
 
 impl Identifier {

@@ -11,7 +11,7 @@ use crate::{
     error::ApiResult,
     http::{Json, Page, PageParams, Query},
     state::AppState,
-    values::BoundedTimestamp,
+    values::{BoundedTimestamp, IdList},
 };
 
 pub fn create_router() -> OpenApiRouter<AppState> {
@@ -87,7 +87,7 @@ async fn get_unread_count(CrewAccess(caller, mut db): CrewAccess) -> ApiResult<J
 #[derive(Deserialize, ToSchema)]
 struct ReadRequest {
     /// All of the caller's notifications by default. Other members' ids are ignored.
-    ids: Option<Vec<Uuid>>,
+    ids: Option<IdList>,
 }
 
 #[utoipa::path(post, path = "/notifications/read", request_body = ReadRequest, responses((status = OK, body = UnreadCount)))]
@@ -99,7 +99,7 @@ async fn mark_notifications_read(
         "UPDATE notifications SET read = true
          WHERE member_id = $1 AND NOT read AND ($2::uuid[] IS NULL OR id = ANY($2))",
         caller.member_id,
-        request.ids.as_deref(),
+        request.ids.as_ref().map(IdList::as_slice),
     )
     .execute(&mut *db)
     .await?;
