@@ -14,17 +14,21 @@ pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler, JobSchedu
     let scheduler = JobScheduler::new().await?;
     let job_state = state.clone();
     let job = Job::new_async(EVERY_FIVE_MINUTES, move |_, _| {
-        let state = job_state.clone();
-        Box::pin(async move {
-            if let Err(error) = run_jobs(&state).await {
-                tracing::error!(%error, "a periodic job failed");
-            }
-        })
+        Box::pin(run_and_log_jobs(job_state.clone()))
     })?;
     scheduler.add(job).await?;
     scheduler.start().await?;
+    // Catches up on the runs that were due while no instance was up.
+    tokio::spawn(run_and_log_jobs(state.clone()));
     tokio::spawn(outbox::run_delivery_loop(state.clone()));
     Ok(scheduler)
+}
+
+async fn run_and_log_jobs(state: AppState) {
+    match run_jobs(&state).await {
+        Ok(()) => tracing::info!("periodic jobs finished"),
+        Err(error) => tracing::error!(%error, "a periodic job failed"),
+    }
 }
 
 /// Runs every job once. A failure does not stop the other jobs, and the first one is returned.

@@ -14,7 +14,7 @@ use futures_util::StreamExt;
 use jiff::Timestamp;
 use serde::Serialize;
 use sqlx::PgConnection;
-use tokio::time::timeout;
+use tokio::time::{sleep, timeout};
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
@@ -25,12 +25,13 @@ use super::{
 use crate::{
     access::{Caller, CrewAccess},
     enums::Role,
-    error::ApiResult,
+    error::{ApiResult, ErrorCode},
     state::AppState,
 };
 
 const KEEP_ALIVE_INTERVAL: Duration = Duration::from_secs(15);
 const EXPIRY_CHECK_INTERVAL: Duration = Duration::from_secs(60);
+const RETRY_DELAY: Duration = Duration::from_secs(1);
 
 pub fn create_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(stream_events))
@@ -125,7 +126,19 @@ impl Subscriber {
     }
 
     /// Callers box this future. Inline, its size would stay allocated for every idle stream.
+    /// Retries while the database is unavailable, so that its restart ends no stream.
     async fn renew_authorization(&mut self) -> ApiResult<()> {
+        loop {
+            match self.reload_authorization().await {
+                Err(error) if error.code == ErrorCode::ServiceUnavailable => {
+                    sleep(RETRY_DELAY).await
+                }
+                result => return result,
+            }
+        }
+    }
+
+    async fn reload_authorization(&mut self) -> ApiResult<()> {
         let mut db = self.state.pool.acquire().await?;
         self.authorization =
             Authorization::load(&mut db, &self.authorization.caller, self.state.now()).await?;

@@ -2,20 +2,24 @@
 
 #![expect(clippy::unwrap_used, reason = "a failed unwrap fails the test")]
 
+mod access;
 mod account;
 mod attention;
 mod auth;
 mod availability;
 mod bookings;
 mod calendar;
+mod cancellation;
 mod imports;
 mod invites;
+mod limits;
 mod members;
 mod messaging;
 mod notifications;
 mod openapi;
 mod organizations;
 mod payroll;
+mod process;
 mod shifts;
 mod staffing;
 mod support;

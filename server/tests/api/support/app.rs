@@ -43,7 +43,14 @@ impl TestApp {
 
     /// `configure` replaces dependencies, such as the send limits or a sender.
     pub async fn start_with(configure: impl FnOnce(&mut Dependencies)) -> Self {
-        let database = Arc::new(TestDatabase::create().await);
+        Self::start_on(TestDatabase::create().await, configure).await
+    }
+
+    pub async fn start_on(
+        database: TestDatabase,
+        configure: impl FnOnce(&mut Dependencies),
+    ) -> Self {
+        let database = Arc::new(database);
         run_migrations(&database.get_options()).await.unwrap();
         let fakes = Fakes::default();
         fakes.clock.freeze_at(Some(parse_local(INITIAL_TIME)));

@@ -11,6 +11,10 @@ pub struct TestDatabase {
 impl TestDatabase {
     pub async fn create() -> Self {
         let server_url = std::env::var("DATABASE_URL").unwrap_or(DEFAULT_DATABASE_URL.to_owned());
+        Self::create_on(&server_url).await
+    }
+
+    pub async fn create_on(server_url: &str) -> Self {
         let mut url: Url = server_url.parse().unwrap();
         url.set_path(&format!("crewpin_test_{}", Uuid::new_v4().simple()));
         Postgres::create_database(url.as_str())

@@ -4,10 +4,14 @@ mod app;
 mod client;
 mod company;
 mod database;
+mod events;
+mod polling;
 mod smtp;
 
 pub use app::*;
 pub use client::*;
 pub use company::*;
 pub use database::*;
+pub use events::*;
+pub use polling::*;
 pub use smtp::*;
