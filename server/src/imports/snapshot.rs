@@ -32,6 +32,7 @@ pub struct StoredBooking {
     pub values: BookingValues,
 }
 
+#[derive(Clone)]
 pub struct Location {
     pub id: Uuid,
     pub name: String,
@@ -76,7 +77,11 @@ impl Snapshot {
                 &organization.timezone,
             )
             .await?,
-            archived_locations: load_archived_locations(db, organization_id).await?,
+            archived_locations: load_locations(db, organization_id, true)
+                .await?
+                .into_iter()
+                .map(|location| (location.id, location))
+                .collect(),
             currency_code: organization.currency,
             time_zone_name: organization.timezone,
         })
@@ -128,61 +133,57 @@ async fn load_bookings(
     Ok(bookings.collect())
 }
 
+async fn load_locations(
+    db: &mut PgConnection,
+    organization_id: Uuid,
+    archived: bool,
+) -> sqlx::Result<Vec<Location>> {
+    sqlx::query_as!(
+        Location,
+        r#"SELECT id, name, timezone, false AS "is_new!", normalize_location_name(name) AS "key!"
+           FROM locations WHERE organization_id = $1 AND archived = $2"#,
+        organization_id,
+        archived,
+    )
+    .fetch_all(db)
+    .await
+}
+
 /// All spellings of an unknown name resolve to one new location, which takes the first spelling.
+///
+/// Names are matched here, because without statistics PostgreSQL joins them in quadratic time.
 async fn resolve_locations(
     db: &mut PgConnection,
     organization_id: Uuid,
     names: &[String],
     default_time_zone_name: &str,
 ) -> ApiResult<HashMap<String, Location>> {
-    let rows = sqlx::query!(
-        r#"SELECT spelling AS "spelling!", normalize_location_name(spelling) AS "key!",
-                  id AS "id?", name AS "name?", timezone AS "timezone?"
-           FROM unnest($2::text[]) WITH ORDINALITY AS requested (spelling, position)
-           LEFT JOIN locations ON organization_id = $1 AND NOT archived
-               AND normalize_location_name(name) = normalize_location_name(spelling)
+    let keys = sqlx::query_scalar!(
+        r#"SELECT normalize_location_name(name) AS "key!"
+           FROM unnest($1::text[]) WITH ORDINALITY AS requested (name, position)
            ORDER BY position"#,
-        organization_id,
         names,
     )
-    .fetch_all(db)
+    .fetch_all(&mut *db)
     .await?;
+    let mut locations_by_key: HashMap<String, Location> =
+        load_locations(db, organization_id, false)
+            .await?
+            .into_iter()
+            .map(|location| (location.key.clone(), location))
+            .collect();
 
-    let mut identities_by_key = HashMap::new();
-    let locations = rows.into_iter().map(|row| {
-        let (id, name) = identities_by_key.entry(row.key.clone()).or_insert_with(|| {
-            row.id
-                .zip(row.name)
-                .unwrap_or_else(|| (Uuid::now_v7(), row.spelling.clone()))
-        });
-        let location = Location {
-            id: *id,
-            name: name.clone(),
-            timezone: row
-                .timezone
-                .unwrap_or_else(|| default_time_zone_name.to_owned()),
-            is_new: row.id.is_none(),
-            key: row.key,
-        };
-        (row.spelling, location)
+    let locations = names.iter().zip(keys).map(|(name, key)| {
+        let location = locations_by_key
+            .entry(key.clone())
+            .or_insert_with(|| Location {
+                id: Uuid::now_v7(),
+                name: name.clone(),
+                timezone: default_time_zone_name.to_owned(),
+                is_new: true,
+                key,
+            });
+        (name.clone(), location.clone())
     });
     Ok(locations.collect())
-}
-
-async fn load_archived_locations(
-    db: &mut PgConnection,
-    organization_id: Uuid,
-) -> ApiResult<HashMap<Uuid, Location>> {
-    let locations = sqlx::query_as!(
-        Location,
-        r#"SELECT id, name, timezone, false AS "is_new!", normalize_location_name(name) AS "key!"
-           FROM locations WHERE organization_id = $1 AND archived"#,
-        organization_id,
-    )
-    .fetch_all(db)
-    .await?;
-    Ok(locations
-        .into_iter()
-        .map(|location| (location.id, location))
-        .collect())
 }

@@ -97,7 +97,7 @@ export function describeRefusal({ column, problem, row }: FileRefusal): {
     ],
     spreadsheet: [
       'Save this spreadsheet as CSV first',
-      'Excel: File › Save As › CSV\nNumbers: Export › CSV\nGoogle Sheets: File › Download › CSV',
+      'Excel: File › Save As › CSV\nNumbers: Export › CSV\nGoogle Sheets: Download › CSV',
     ],
     too_large: [
       'This is too large',
