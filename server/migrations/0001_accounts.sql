@@ -13,7 +13,7 @@ CREATE TABLE identifiers (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     verified_at timestamptz NOT NULL
 );
-CREATE INDEX ON identifiers (user_id);
+CREATE INDEX ON identifiers (user_id, verified_at, id);
 
 -- The row outlives its code, because failure_count spans codes.
 CREATE TABLE sign_in_codes (

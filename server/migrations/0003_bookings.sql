@@ -20,6 +20,8 @@ CREATE TABLE locations (
 );
 CREATE UNIQUE INDEX locations_name_unique
     ON locations (organization_id, normalize_location_name(name)) WHERE NOT archived;
+CREATE INDEX ON locations (organization_id, lower(name), id);
+CREATE INDEX locations_drafts ON locations (organization_id) WHERE lat IS NULL;
 
 CREATE TABLE bookings (
     id uuid PRIMARY KEY,
@@ -41,5 +43,6 @@ CREATE TABLE bookings (
     CONSTRAINT bookings_duration
         CHECK (ends_at > starts_at AND ends_at - starts_at <= interval '14 days')
 );
-CREATE INDEX ON bookings (organization_id, starts_at, id);
+-- With ends_at, an overlap query skips the bookings that have ended without reading their rows.
+CREATE INDEX ON bookings (organization_id, starts_at, id, ends_at);
 CREATE INDEX ON bookings (location_id, starts_at);

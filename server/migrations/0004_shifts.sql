@@ -29,7 +29,8 @@ CREATE TABLE shifts (
         EXCLUDE USING gist (member_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
         WHERE (status <> 'cancelled') DEFERRABLE INITIALLY IMMEDIATE
 );
-CREATE INDEX ON shifts (organization_id, starts_at, id);
+-- With ends_at, an overlap query skips the shifts that have ended without reading their rows.
+CREATE INDEX ON shifts (organization_id, starts_at, id, ends_at);
 CREATE INDEX ON shifts (member_id, starts_at, id);
 CREATE INDEX ON shifts (booking_id);
 CREATE INDEX ON shifts (location_id, member_id);

@@ -52,6 +52,7 @@ CREATE TABLE time_entries (
 );
 CREATE INDEX ON time_entries (organization_id, accounting_date);
 CREATE INDEX ON time_entries (member_id, check_in_at);
+CREATE INDEX ON time_entries (member_id, accounting_date);
 CREATE INDEX ON time_entries (edited_by) WHERE edited_by IS NOT NULL;
 CREATE INDEX time_entries_open ON time_entries (organization_id, member_id) WHERE check_out_at IS NULL;
 CREATE INDEX time_entries_unapproved ON time_entries (organization_id, accounting_date)
@@ -59,6 +60,8 @@ CREATE INDEX time_entries_unapproved ON time_entries (organization_id, accountin
 
 -- The rows of a timesheet: each entry by its accounting date, and each shift without one by its
 -- start. A NULL location_ids or target_member_id does not filter. The planner inlines the body.
+-- Each table has a branch for a member and one for the organization, so that a generic plan reads
+-- the right index for both.
 CREATE FUNCTION list_timesheet_rows(
     target_organization_id uuid, location_ids uuid[], target_member_id uuid,
     from_date date, to_date date, starts_from timestamptz, starts_before timestamptz,
@@ -72,20 +75,27 @@ CREATE FUNCTION list_timesheet_rows(
            shifts.contracted_minutes, entry.actual_minutes, entry.pay_minor, entry.accounting_date,
            entry.flags <> '{}' OR (entry.check_out_at IS NULL AND shifts.ends_at <= missing_checkout_cutoff),
            entry.check_out_at IS NOT NULL AND NOT entry.approved
-    FROM time_entries AS entry
-    JOIN shifts ON shifts.id = entry.shift_id
+    FROM (
+        SELECT * FROM time_entries WHERE member_id = target_member_id
+        UNION ALL
+        SELECT * FROM time_entries WHERE target_member_id IS NULL
+    ) AS entry
+    -- LIMIT keeps this a lookup. A join could read the shifts of all time.
+    CROSS JOIN LATERAL (SELECT * FROM shifts WHERE id = entry.shift_id LIMIT 1) AS shifts
     WHERE entry.organization_id = target_organization_id
       AND entry.accounting_date BETWEEN from_date AND to_date
       AND (location_ids IS NULL OR shifts.location_id = ANY(location_ids))
-      AND (target_member_id IS NULL OR entry.member_id = target_member_id)
     UNION ALL
     SELECT shifts.id, shifts.booking_id, shifts.member_id, shifts.starts_at,
            shifts.contracted_minutes, NULL, NULL, NULL, shifts.starts_at <= no_show_cutoff, false
-    FROM shifts
+    FROM (
+        SELECT * FROM shifts WHERE member_id = target_member_id
+        UNION ALL
+        SELECT * FROM shifts WHERE target_member_id IS NULL
+    ) AS shifts
     WHERE shifts.organization_id = target_organization_id
       AND shifts.starts_at >= starts_from AND shifts.starts_at < starts_before
       -- Only these statuses have no entry.
       AND shifts.status IN ('scheduled', 'no_show')
       AND (location_ids IS NULL OR shifts.location_id = ANY(location_ids))
-      AND (target_member_id IS NULL OR shifts.member_id = target_member_id)
 $$;

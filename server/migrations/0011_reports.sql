@@ -14,7 +14,9 @@ CREATE FUNCTION list_report_lines(
     UNION ALL
     SELECT accounting_date, booking_id, location_id, 0, coalesce(pay_minor, 0),
            CASE WHEN check_out_at IS NULL THEN compute_pay(contracted_minutes, hourly_rate_minor) ELSE 0 END
-    FROM time_entries JOIN shifts ON shifts.id = shift_id
+    FROM time_entries
+    -- LIMIT keeps this a lookup. A join could read the shifts of all time.
+    CROSS JOIN LATERAL (SELECT * FROM shifts WHERE id = shift_id LIMIT 1) AS shifts
     WHERE time_entries.organization_id = target_organization_id
       AND accounting_date >= from_date AND accounting_date < from_date + cardinality(day_starts) - 1
     UNION ALL

@@ -53,16 +53,8 @@ impl Caller {
         organization_id: Option<Uuid>,
         now: Timestamp,
     ) -> ApiResult<Self> {
-        let mut rows = sqlx::query!(
-            r#"SELECT sessions.user_id, members.id, members.organization_id, members.role,
-                      members.location_ids, organizations.timezone, organizations.plan,
-                      organizations.trial_ends_at
-               FROM sessions
-               JOIN members ON members.user_id = sessions.user_id AND members.active
-               JOIN organizations ON organizations.id = members.organization_id
-               WHERE sessions.id = $1 AND sessions.expires_at > $2
-                 AND ($3::uuid IS NULL OR members.organization_id = $3)
-               LIMIT 2"#,
+        let mut rows = sqlx::query_file!(
+            "src/auth/load_caller.sql",
             session_id,
             now.to_sqlx(),
             organization_id,

@@ -243,8 +243,8 @@ async fn count_unapproved_entries(
         UnapprovedEntries,
         r#"SELECT count(*) AS "count!", min(accounting_date) AS "from", max(accounting_date) AS "to"
            FROM time_entries
-           JOIN shifts ON shifts.id = time_entries.shift_id
-           WHERE time_entries.organization_id = $1 AND ($2::uuid[] IS NULL OR location_id = ANY($2))
+           WHERE time_entries.organization_id = $1
+             AND ($2::uuid[] IS NULL OR (SELECT location_id FROM shifts WHERE id = shift_id) = ANY($2))
              AND check_out_at IS NOT NULL AND NOT approved AND accounting_date >= $3
              AND (SELECT role FROM members WHERE id = time_entries.member_id) = ANY($4)
              AND NOT EXISTS (

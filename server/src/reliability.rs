@@ -39,7 +39,10 @@ pub async fn load_counts(
                   count(*) FILTER (WHERE check_in_at > starts_at + make_interval(secs => $4)) AS "late_count!",
                   count(*) FILTER (WHERE check_in_at IS NULL) AS "no_show_count!"
            FROM shifts
-           LEFT JOIN time_entries ON time_entries.shift_id = shifts.id
+           -- LIMIT keeps this a lookup. A join could read the entries of all time.
+           LEFT JOIN LATERAL (
+               SELECT check_in_at FROM time_entries WHERE shift_id = shifts.id LIMIT 1
+           ) AS entry ON true
            WHERE shifts.member_id = ANY($1) AND starts_at >= $2
              AND status <> 'cancelled' AND (status = 'done' OR ends_at <= $3)
            GROUP BY shifts.member_id"#,

@@ -135,11 +135,13 @@ async fn list_shift_ids(
         r#"SELECT event_starts_at AS "event_starts_at!", event_id AS "event_id!",
                   display_name AS "member_name!", shift_id AS "shift_id!"
            FROM (
-               SELECT coalesce(bookings.starts_at, listed.starts_at) AS event_starts_at,
+               SELECT coalesce(booking.starts_at, listed.starts_at) AS event_starts_at,
                       coalesce(booking_id, shift_id) AS event_id, display_name, shift_id
                FROM list_timesheet_rows($1, $2, $3, $4, $5, $6, $7, $8, $9) AS listed
                JOIN members ON members.id = listed.member_id AND members.organization_id = $1
-               LEFT JOIN bookings ON bookings.id = listed.booking_id
+               LEFT JOIN LATERAL (
+                   SELECT starts_at FROM bookings WHERE id = listed.booking_id LIMIT 1
+               ) AS booking ON true
                WHERE (is_flagged OR NOT $10) AND (is_unapproved OR NOT $11)
            ) AS keys
            WHERE $12::timestamptz IS NULL OR (event_starts_at, event_id) < ($12, $13)
