@@ -38,7 +38,7 @@ struct Attention {
     /// The next booking at each location without a pin.
     unpinned_locations: AttentionGroup,
     missing_checkouts: AttentionGroup,
-    /// Rejected rows of the last 7 days, except those of a CSV file that a later one replaced.
+    /// Rejected rows of the latest CSV file and the latest failed API request, within 7 days.
     /// Always 0 for a lead.
     import_error_count: i64,
     unapproved_entries: UnapprovedEntries,
@@ -222,11 +222,11 @@ async fn count_import_errors(db: &mut PgConnection, caller: &Caller) -> sqlx::Re
         return Ok(0);
     }
     sqlx::query_scalar!(
-        r#"SELECT coalesce(sum(error_count), 0) AS "count!" FROM import_runs
-           WHERE organization_id = $1 AND created_at > $2 AND (source = 'api' OR id = (
-               SELECT id FROM import_runs WHERE organization_id = $1 AND created_at > $2 AND source = 'csv'
-               ORDER BY created_at DESC, id DESC LIMIT 1
-           ))"#,
+        r#"SELECT coalesce(sum(error_count), 0) AS "count!" FROM (
+               SELECT DISTINCT ON (source) error_count FROM import_runs
+               WHERE organization_id = $1 AND created_at > $2 AND (source = 'csv' OR error_count > 0)
+               ORDER BY source, created_at DESC, id DESC
+           ) AS latest_runs"#,
         caller.organization_id,
         (caller.now - IMPORT_ERROR_AGE).to_sqlx(),
     )

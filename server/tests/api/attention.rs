@@ -168,3 +168,16 @@ async fn rejected_import_row_is_counted() {
         1
     );
 }
+
+#[tokio::test]
+async fn repeated_import_error_is_counted_once() {
+    let app = TestApp::start().await;
+    let company = app.create_company().await;
+
+    for _ in 0..2 {
+        import_booking(&company, -1).await;
+    }
+
+    let attention = company.owner.get("/attention").await.expect_success();
+    assert_eq!(attention["importErrorCount"], 1);
+}
