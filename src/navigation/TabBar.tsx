@@ -26,6 +26,7 @@ import {
   createThemedStyles,
   fontFamily,
   spacing,
+  useIsLargeText,
   useTheme,
 } from '@/assets/theme';
 
@@ -59,7 +60,8 @@ function TabButton({
 }: TabButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const isCrowded = useIsLargeText() || isCompact;
   const indicatorStyle = useAnimatedStyle(() => {
     const target = isSelected ? 1 : 0;
     const timing = { duration: INDICATOR_DURATION_MS };
@@ -78,7 +80,11 @@ function TabButton({
       onPress={onPress}
       // VoiceOver has no tab role, and announces a button in a tab bar as a tab.
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
-      style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.tab,
+        isCrowded && styles.fitted,
+        pressed && styles.pressed,
+      ]}
     >
       <Animated.View style={[styles.indicator, indicatorStyle]} />
       <TabIcon color={color} size={24} strokeWidth={1.8} />
@@ -86,10 +92,7 @@ function TabButton({
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
         numberOfLines={1}
-        style={[
-          styles.label,
-          { color, fontSize: width < COMPACT_WIDTH ? 10 : 11 },
-        ]}
+        style={[styles.label, { color, fontSize: isCompact ? 10 : 11 }]}
       >
         {name}
       </Text>
@@ -139,6 +142,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     flexDirection: 'row',
   },
+  // A longer label takes a larger share of the bar.
+  fitted: { flexBasis: 'auto' },
   indicator: {
     backgroundColor: colors.accent,
     borderBottomLeftRadius: 3,
@@ -149,5 +154,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   label: { fontFamily: fontFamily.medium, lineHeight: 16 },
   pressed: { opacity: 0.6 },
-  tab: { alignItems: 'center', flex: 1, gap: 2, minHeight: 54 },
+  tab: {
+    alignItems: 'center',
+    flexBasis: 0,
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 2,
+    minHeight: 54,
+  },
 }));

@@ -42,6 +42,14 @@ export function formatMoney(
   return `${sign}${getCurrencySymbol(currency)}${formatNumber(whole)}${showsFraction ? `.${fraction}` : ''}`;
 }
 
+/** Formats integer minor units per hour as "$22.50/h". */
+export function formatHourlyRate(
+  hourlyRateMinor: number,
+  currencyFormat: CurrencyFormat,
+): string {
+  return `${formatMoney(hourlyRateMinor, currencyFormat)}/h`;
+}
+
 /** Formats a rounded axis label: "$500", "$2.5k" or "−$1M". */
 export function formatCompactMoney(
   amountMinor: number,

@@ -16,8 +16,8 @@ pub fn describe_candidate(roster: &Roster, candidate: Candidate) -> String {
         None => "Free for the whole shift".to_owned(),
     };
     let reliability = match member.reliability_score {
-        Some(score) => format!("{} reliability", score.round()),
-        None => "No record yet".to_owned(),
+        Some(score) => format!("{score} reliability"),
+        None => "No history yet".to_owned(),
     };
     let hours = (candidate.rank.month_minutes + 30) / 60;
     let month_name = roster.month.first_date.strftime("%B");

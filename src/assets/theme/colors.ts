@@ -64,6 +64,7 @@ export const avatarColors = [
   '#B83D78',
   '#1F74A8',
   '#5F7722',
+  '#946116',
 ] as const;
 
 const TINT_OPACITY = 0.14;

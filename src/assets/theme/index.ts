@@ -3,3 +3,4 @@ export * from './createThemedStyles';
 export * from './metrics';
 export * from './ThemeProvider';
 export * from './typography';
+export * from './useIsLargeText';

@@ -11,6 +11,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './Logo';
+export * from './NameHeading';
 export * from './ProgressBar';
 export * from './ProgressRing';
 export * from './Row';

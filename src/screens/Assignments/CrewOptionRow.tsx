@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Avatar, Button, ListRow } from '@/components';
 import type { Schema } from '@/data';
-import { ShiftStatusChip } from '@/screens/shared';
+import { formatReliability, ShiftStatusChip } from '@/screens/shared';
 import { joinDetails } from '@/utils';
 
-import { formatConflict, formatReliability } from './crewOptions';
+import { formatConflict } from './crewOptions';
 
 interface Props {
   /** The member's conflicting shift, when it belongs to this booking. */
@@ -35,7 +35,7 @@ export function CrewOptionRow({
     return (
       <ListRow
         {...rowProps}
-        subtitle={formatReliability(option)}
+        subtitle={formatReliability(option.reliabilityScore)}
         trailing={<ShiftStatusChip shift={assignedShift} />}
       />
     );
@@ -44,7 +44,7 @@ export function CrewOptionRow({
     return (
       <ListRow
         {...rowProps}
-        subtitle={`${formatConflict(conflict, timeZone)}\n${formatReliability(option)}`}
+        subtitle={`${formatConflict(conflict, timeZone)}\n${formatReliability(option.reliabilityScore)}`}
       />
     );
   }
@@ -62,7 +62,10 @@ export function CrewOptionRow({
           variant="secondary"
         />
       }
-      subtitle={joinDetails(declined && 'Declined', formatReliability(option))}
+      subtitle={joinDetails(
+        declined && 'Declined',
+        formatReliability(option.reliabilityScore),
+      )}
       subtitleTone={declined ? 'caution' : 'muted'}
     />
   );

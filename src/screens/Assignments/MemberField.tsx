@@ -4,12 +4,12 @@ import { useWatch, type Control } from 'react-hook-form';
 import { NoticeBanner, SelectField } from '@/components';
 import { getErrorMessage } from '@/data';
 import { useCrewOptions } from '@/hooks/assignments';
+import { formatReliability } from '@/screens/shared';
 import { getFirstName, joinDetails } from '@/utils';
 
 import {
   CREW_GROUP_LABELS,
   formatConflict,
-  formatReliability,
   getAssignmentWarning,
   getCrewGroup,
   sortCrewOptions,
@@ -58,7 +58,7 @@ export function MemberField({
         options={sortCrewOptions(options ?? []).map((option) => ({
           description: joinDetails(
             CREW_GROUP_LABELS[getCrewGroup(option)],
-            formatReliability(option),
+            formatReliability(option.reliabilityScore),
           ),
           label: option.displayName,
           value: option.memberId,

@@ -1,10 +1,5 @@
 import type { Schema } from '@/data';
-import {
-  formatNumber,
-  formatTimeRange,
-  getFirstName,
-  joinDetails,
-} from '@/utils';
+import { formatTimeRange, getFirstName, joinDetails } from '@/utils';
 
 type CrewOption = Schema<'CrewOption'>;
 
@@ -49,12 +44,6 @@ export function sortCrewOptions(
       getGroupIndex(first) - getGroupIndex(second) ||
       (second.reliabilityScore ?? -1) - (first.reliabilityScore ?? -1),
   );
-}
-
-export function formatReliability({ reliabilityScore }: CrewOption): string {
-  return reliabilityScore === null
-    ? 'No history yet'
-    : `${formatNumber(Math.round(reliabilityScore))} reliability`;
 }
 
 /** Formats "Bell gala · 4 – 11 PM". */

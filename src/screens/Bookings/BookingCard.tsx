@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '@/assets/theme';
 import {
@@ -37,6 +37,8 @@ import { SeatsChip } from './SeatsChip';
 
 /** Below this window width, fewer avatars leave room for the chips beside them. */
 const MIN_WIDTH_FOR_ALL_AVATARS = 370;
+/** With less width than this for the client's name, the price moves below it. */
+const MIN_NAME_WIDTH = 120;
 
 export const BookingCard = memo(function BookingCard({
   booking,
@@ -45,7 +47,8 @@ export const BookingCard = memo(function BookingCard({
 }): ReactElement {
   const navigation = useNavigation();
   const membership = useMembership();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ALL_AVATARS;
+  const { fontScale, width } = useWindowDimensions();
+  const isNarrow = width < MIN_WIDTH_FOR_ALL_AVATARS;
   const {
     clientName,
     crew,
@@ -66,6 +69,7 @@ export const BookingCard = memo(function BookingCard({
     .filter(({ status }) => status !== 'no_show')
     .map(({ displayName }) => displayName);
   const unconfirmedCount = countUnconfirmed(booking);
+  const needsPin = !booking.locationPinned && isActive(booking);
   const noShowCount = countNoShows(booking);
   const openDetail = (): void =>
     navigation.navigate('BookingDetail', { bookingId: id });
@@ -95,7 +99,10 @@ export const BookingCard = memo(function BookingCard({
               <Row align="flex-start" style={styles.heading} wrap>
                 <AppText
                   numberOfLines={2}
-                  style={styles.clientName}
+                  style={[
+                    styles.clientName,
+                    { flexBasis: MIN_NAME_WIDTH * fontScale },
+                  ]}
                   tone={isCancelled ? 'muted' : 'default'}
                   variant="heading"
                 >
@@ -117,11 +124,16 @@ export const BookingCard = memo(function BookingCard({
         </Touchable>
         <Row gap="sm" wrap>
           {names.length > 0 && (
-            <AvatarStack maxCount={isNarrow ? 2 : 4} names={names} />
+            <AvatarStack maxCount={isNarrow ? 3 : 4} names={names} />
           )}
           {names.length === 0 && countOpenSeats(booking) > 0 && <EmptySeat />}
-          <Row gap="sm" justify="flex-end" style={styles.chips} wrap>
-            {!booking.locationPinned && isActive(booking) && (
+          <View style={styles.seatsChip}>
+            <SeatsChip booking={booking} />
+          </View>
+        </Row>
+        {(needsPin || noShowCount > 0 || unconfirmedCount > 0) && (
+          <Row gap="sm" wrap>
+            {needsPin && (
               <Touchable
                 aria-label={`Place pin for ${locationName}`}
                 onPress={() =>
@@ -150,9 +162,8 @@ export const BookingCard = memo(function BookingCard({
                 tone="muted"
               />
             )}
-            <SeatsChip booking={booking} />
           </Row>
-        </Row>
+        )}
       </Card>
     </Touchable>
   );
@@ -160,14 +171,13 @@ export const BookingCard = memo(function BookingCard({
 
 const styles = StyleSheet.create({
   cancelledPrice: { textDecorationLine: 'line-through' },
-  // The basis is the widest chip. With less room, the chips move below the avatars.
-  chips: { flexBasis: 160, flexGrow: 1 },
   // A full touch target that takes no more room than its chip.
   chipTarget: {
     justifyContent: 'center',
     marginVertical: -10,
     minHeight: sizes.touchTarget,
   },
-  clientName: { flexBasis: 112, flexGrow: 1 },
+  clientName: { flexGrow: 1 },
   heading: { columnGap: spacing.sm, rowGap: 0 },
+  seatsChip: { marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 
-import { AppText, Card, IconTextRow, Row } from '@/components';
+import { AppText, Card, IconTextRow, NameHeading, Row } from '@/components';
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
 import { formatVenue } from '@/screens/shared';
@@ -42,9 +42,7 @@ export function BookingSummaryCard({
         </AppText>
         <SeatsChip booking={booking} />
       </Row>
-      <AppText role="heading" variant="title">
-        {clientName}
-      </AppText>
+      <NameHeading name={clientName} />
       <IconTextRow
         icon={Calendar}
         text={formatSchedule(startsAt, endsAt, timezone)}

@@ -1,13 +1,17 @@
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 
+import { useIsLargeText } from '@/assets/theme';
 import { AppText, Avatar, Column, ListRow, StatusChip } from '@/components';
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
 import { getReliabilityTone, ROLE_LABELS } from '@/screens/shared';
-import { formatNumber, joinDetails, MISSING_VALUE } from '@/utils';
-
-import { formatHourlyRate } from './memberFormat';
+import {
+  formatHourlyRate,
+  formatNumber,
+  joinDetails,
+  MISSING_VALUE,
+} from '@/utils';
 
 interface Props {
   member: Schema<'Member'>;
@@ -16,6 +20,7 @@ interface Props {
 
 export function MemberRow({ member, onPress }: Props): ReactElement {
   const membership = useMembership();
+  const isLargeText = useIsLargeText();
   const { displayName, hourlyRateMinor, reliabilityScore } = member;
 
   return (
@@ -33,7 +38,7 @@ export function MemberRow({ member, onPress }: Props): ReactElement {
         member.invitePending && reliabilityScore === null ? (
           <StatusChip icon={Send} label="Invited" tone="accent" />
         ) : (
-          <Column align="flex-end" gap="none">
+          <Column align={isLargeText ? 'flex-start' : 'flex-end'} gap="none">
             <AppText
               tone={getReliabilityTone(reliabilityScore)}
               variant="figure"

@@ -7,10 +7,10 @@ import { ListCard, ListRow } from '@/components';
 import type { Schema } from '@/data';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
 import { ROLE_LABELS } from '@/screens/shared';
-import { joinDetails } from '@/utils';
+import { formatHourlyRate, joinDetails } from '@/utils';
 
 import { AccessSheet } from './AccessSheet';
-import { formatHourlyRate, formatLocationScope } from './memberFormat';
+import { formatLocationScope } from './memberFormat';
 import { NamesSheet } from './NamesSheet';
 import { RateSheet } from './RateSheet';
 

@@ -40,10 +40,10 @@ export function MemberSummary({ member }: Props): ReactElement {
 
   return (
     <Card>
-      <Row gap="lg">
+      <Row>
         <Avatar name={displayName} size="large" />
         <Column align="flex-start" fill gap="sm">
-          <AppText role="heading" variant="section">
+          <AppText role="heading" variant="heading">
             {displayName}
           </AppText>
           <MemberStatusChip member={member} />

@@ -1,11 +1,4 @@
-import { formatCount, formatMoney, type CurrencyFormat } from '@/utils';
-
-export function formatHourlyRate(
-  hourlyRateMinor: number,
-  currencyFormat: CurrencyFormat,
-): string {
-  return `${formatMoney(hourlyRateMinor, currencyFormat)}/h`;
-}
+import { formatCount } from '@/utils';
 
 export function formatLocationScope(locationIds: null | string[]): string {
   return locationIds === null

@@ -11,6 +11,7 @@ import {
   Button,
   Card,
   Column,
+  NameHeading,
   Row,
   StatusChip,
   Touchable,
@@ -51,9 +52,7 @@ export function UpcomingShiftCard({ now, shift }: Props): ReactElement {
             </AppText>
             <StartChip now={now} shift={shift} />
           </Row>
-          <AppText numberOfLines={3} variant="title">
-            {getShiftTitle(shift)}
-          </AppText>
+          <NameHeading name={getShiftTitle(shift)} numberOfLines={3} />
           <ShiftFacts maxNoteLines={2} shift={shift} />
         </Column>
       </Touchable>

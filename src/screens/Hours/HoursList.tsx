@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Lock from 'lucide-react-native/icons/lock';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
 import {
@@ -24,7 +24,12 @@ import type { Schema } from '@/data';
 import { useMember } from '@/hooks/members';
 import { useMembership } from '@/hooks/session';
 import { useOwnHours } from '@/hooks/timesheets';
-import { formatDuration, formatMoney, formatNumber } from '@/utils';
+import {
+  formatDuration,
+  formatMoney,
+  formatNumber,
+  MISSING_VALUE,
+} from '@/utils';
 
 import { HoursRow } from './HoursRow';
 
@@ -103,7 +108,7 @@ function TotalsCard({
         label="Your pay"
         value={formatMoney(totals.payMinor, membership, { exact: true })}
       />
-      <Row>
+      <Row wrap>
         <Stat label="Worked" value={formatDuration(totals.actualMinutes)} />
         <Stat
           label="Contracted"
@@ -125,11 +130,11 @@ function ReliabilityLink(): ReactElement {
   return (
     <ListCard>
       <ListRow
-        icon={ShieldCheck}
+        icon={Gauge}
         onPress={() => navigation.navigate('Reliability', { memberId })}
         subtitle="Last 90 days"
         title="Reliability"
-        value={score === null ? undefined : formatNumber(score)}
+        value={score === null ? MISSING_VALUE : formatNumber(score)}
       />
     </ListCard>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useIsLargeText } from '@/assets/theme';
 import {
   AppText,
   Column,
@@ -27,6 +28,20 @@ export function HoursRow({
   const navigation = useNavigation();
   const membership = useMembership();
   const { actualMinutes, lastEdit, payMinor, shiftId } = row;
+  const isLargeText = useIsLargeText();
+  const result =
+    actualMinutes === null || payMinor === null ? (
+      <RowStateChip row={row} />
+    ) : (
+      <Column align={isLargeText ? 'flex-start' : 'flex-end'} gap="none">
+        <AppText tabular variant="bodyStrong">
+          {formatMoney(payMinor, membership, { exact: true })}
+        </AppText>
+        <AppText tabular tone="muted" variant="caption">
+          {formatDuration(actualMinutes)}
+        </AppText>
+      </Column>
+    );
 
   return (
     <Touchable
@@ -44,19 +59,9 @@ export function HoursRow({
               {formatRowTimes(row)}
             </AppText>
           </Column>
-          {actualMinutes === null || payMinor === null ? (
-            <RowStateChip row={row} />
-          ) : (
-            <Column align="flex-end" gap="none">
-              <AppText tabular variant="bodyStrong">
-                {formatMoney(payMinor, membership, { exact: true })}
-              </AppText>
-              <AppText tabular tone="muted" variant="caption">
-                {formatDuration(actualMinutes)}
-              </AppText>
-            </Column>
-          )}
+          {!isLargeText && result}
         </Row>
+        {isLargeText && <Row>{result}</Row>}
         <FlagChips flags={row.flags} />
         {lastEdit && (
           <AppText numberOfLines={3} tone="muted" variant="caption">

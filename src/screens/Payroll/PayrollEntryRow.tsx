@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import LogOut from 'lucide-react-native/icons/log-out';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactElement } from 'react';
 
 import {
@@ -18,6 +18,7 @@ import { formatEntryTimes, getEventTitle } from '@/screens/shared';
 import {
   formatDate,
   formatDuration,
+  formatHourlyRate,
   formatMoney,
   joinDetails,
   MISSING_VALUE,
@@ -62,7 +63,7 @@ export function PayrollEntryRow({ entry, onPress }: Props): ReactElement {
                 actualMinutes !== null && formatDuration(actualMinutes),
                 hourlyRateMinor === 0
                   ? 'No rate'
-                  : `${formatMoney(hourlyRateMinor, membership)}/h`,
+                  : formatHourlyRate(hourlyRateMinor, membership),
               )}
             </AppText>
             <EntryStatusChip entry={entry} />
@@ -82,11 +83,13 @@ export function PayrollEntryRow({ entry, onPress }: Props): ReactElement {
 
 function EntryStatusChip({ entry }: { entry: PayrollEntry }): ReactElement {
   if (entry.checkOutAt === null) {
-    return <StatusChip icon={LogOut} label="Not checked out" tone="negative" />;
+    return (
+      <StatusChip icon={TimerOff} label="Not checked out" tone="negative" />
+    );
   }
   return entry.approved ? (
     <StatusChip icon={Check} label="Approved" tone="positive" />
   ) : (
-    <StatusChip icon={ClipboardCheck} label="Not approved" tone="caution" />
+    <StatusChip icon={Hourglass} label="Not approved" tone="muted" />
   );
 }

@@ -30,7 +30,7 @@ export function PayrollSummary({
         label={label}
         value={formatMoney(totals.payMinor, membership, { exact: true })}
       />
-      <Row>
+      <Row wrap>
         <Stat label="Regular" value={formatDuration(totals.regularMinutes)} />
         <Stat
           label="Overtime"

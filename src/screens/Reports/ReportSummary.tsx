@@ -42,7 +42,7 @@ export function ReportSummary({ report }: Props): ReactElement {
         tone={profitMinor < 0 ? 'negative' : 'default'}
         value={formatMoney(profitMinor, membership)}
       />
-      <Row>
+      <Row wrap>
         <Stat
           label="Revenue"
           legendColor={colors.chartPrimary}
@@ -55,7 +55,7 @@ export function ReportSummary({ report }: Props): ReactElement {
         />
       </Row>
       {scheduledLaborMinor > 0 && (
-        <Row>
+        <Row wrap>
           <Stat
             label="Expected profit"
             tone={expectedProfitMinor < 0 ? 'negative' : 'default'}

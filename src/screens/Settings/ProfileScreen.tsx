@@ -6,9 +6,11 @@ import { useState, type ReactElement } from 'react';
 import {
   AppText,
   Avatar,
+  Card,
   Column,
   ListCard,
   ListRow,
+  NameHeading,
   SectionHeader,
   StackScreen,
   StaleDataBanner,
@@ -39,15 +41,15 @@ export function ProfileScreen({
   return (
     <StackScreen onRefresh={meQuery.refetch} title="Profile">
       <StaleDataBanner query={meQuery} />
-      <Column align="center" gap="sm">
-        <Avatar name={displayName} size="large" />
-        <AppText align="center" variant="title">
-          {displayName}
-        </AppText>
-        <AppText align="center" tone="muted">
-          {joinDetails(ROLE_LABELS[role], organizationName)}
-        </AppText>
-      </Column>
+      <Card>
+        <Column align="center" gap="sm">
+          <Avatar name={displayName} size="large" />
+          <NameHeading align="center" name={displayName} />
+          <AppText align="center" tone="muted">
+            {joinDetails(ROLE_LABELS[role], organizationName)}
+          </AppText>
+        </Column>
+      </Card>
 
       <SectionHeader title="Ways to sign in" variant="overline" />
       <ListCard>

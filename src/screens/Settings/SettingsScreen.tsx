@@ -1,6 +1,7 @@
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Gauge from 'lucide-react-native/icons/gauge';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LogOut from 'lucide-react-native/icons/log-out';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
@@ -16,6 +17,7 @@ import {
 } from '@/components';
 import { useMe, useMembership, useSignOut } from '@/hooks/session';
 import type { ScreenProps } from '@/navigation/types';
+import { usePlatformServices } from '@/platform';
 import { TrialBanner } from '@/screens/shared';
 import { formatIdentifier } from '@/utils';
 
@@ -30,6 +32,7 @@ export function SettingsScreen({
   const meQuery = useMe();
   const { displayName, memberId, role } = useMembership();
   const signOut = useSignOut();
+  const { geolocation } = usePlatformServices();
   const isOwner = role === 'owner';
 
   return (
@@ -83,6 +86,12 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('CalendarFeed')}
           subtitle="Your shifts, in your calendar"
           title="Calendar sync"
+        />
+        <ListRow
+          icon={LocateFixed}
+          onPress={() => void geolocation.openSettings()}
+          subtitle="Read only when you tap"
+          title="Location access"
         />
         <ThemeRow />
       </ListCard>

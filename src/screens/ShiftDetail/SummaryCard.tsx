@@ -4,7 +4,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 
-import { AppText, Card, IconTextRow, Row, StatusChip } from '@/components';
+import { Card, IconTextRow, NameHeading, Row, StatusChip } from '@/components';
 import type { Schema } from '@/data';
 import { getShiftTitle, ShiftFacts, ShiftStatusChip } from '@/screens/shared';
 
@@ -26,9 +26,7 @@ export function SummaryCard({
             <StatusChip icon={Clock} label="Not confirmed" tone="caution" />
           ))}
       </Row>
-      <AppText role="heading" variant="title">
-        {getShiftTitle(shift)}
-      </AppText>
+      <NameHeading name={getShiftTitle(shift)} />
       <ShiftFacts shift={shift} />
       {shift.declineReason ? (
         <IconTextRow

@@ -17,6 +17,7 @@ import { useMembership } from '@/hooks/session';
 import { DurationStats, hasDurationFlag, RowStateChip } from '@/screens/shared';
 import {
   formatDate,
+  formatHourlyRate,
   formatMoney,
   formatRelativeDate,
   formatTimeRange,
@@ -73,7 +74,7 @@ function PayRows({ row }: Props): null | ReactElement {
     <>
       <Divider />
       <DetailRow
-        label={`Pay at ${formatMoney(hourlyRateMinor, membership)} an hour`}
+        label={`Pay at ${formatHourlyRate(hourlyRateMinor, membership)}`}
         value={formatMoney(payMinor, membership, { exact: true })}
       />
       {isDeferred && (

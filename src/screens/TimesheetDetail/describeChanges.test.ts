@@ -57,5 +57,5 @@ test('an added check-out has no previous time', () => {
 test('a repricing lists both rates', () => {
   expect(
     describeEdit({ hourlyRateMinor: 0 }, { hourlyRateMinor: 2250 }),
-  ).toEqual(['$0 → $22.50 an hour']);
+  ).toEqual(['$0/h → $22.50/h']);
 });

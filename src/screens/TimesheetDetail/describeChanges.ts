@@ -1,7 +1,7 @@
 import type { Schema } from '@/data';
 import {
   formatDateTime,
-  formatMoney,
+  formatHourlyRate,
   formatTime,
   splitInstant,
   type CurrencyFormat,
@@ -19,7 +19,7 @@ export function describeChanges(
   const previousRate = before?.hourlyRateMinor ?? null;
   if (previousRate !== null && after.hourlyRateMinor !== null) {
     return [
-      `${formatMoney(previousRate, currencyFormat)} → ${formatMoney(after.hourlyRateMinor, currencyFormat)} an hour`,
+      `${formatHourlyRate(previousRate, currencyFormat)} → ${formatHourlyRate(after.hourlyRateMinor, currencyFormat)}`,
     ];
   }
   return [

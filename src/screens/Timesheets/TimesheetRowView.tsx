@@ -25,6 +25,8 @@ import {
 
 /** Below this window width, the figures need the space under the avatar. */
 const MIN_WIDTH_FOR_INDENT = 375;
+/** With less width than this for the member, the button or chip moves below. */
+const MIN_MEMBER_WIDTH = 128;
 
 interface Props {
   row: Schema<'TimesheetRow'>;
@@ -42,7 +44,10 @@ export function TimesheetRowView({ row }: Props): ReactElement {
   return (
     <View testID="timesheet-row">
       <Row gap="sm" wrap>
-        <Touchable onPress={openDetail} style={styles.member}>
+        <Touchable
+          onPress={openDetail}
+          style={[styles.member, { flexBasis: MIN_MEMBER_WIDTH * fontScale }]}
+        >
           <Avatar name={row.memberName} />
           <Column fill gap="none">
             <AppText numberOfLines={2} variant="bodyStrong">
@@ -114,7 +119,6 @@ const styles = StyleSheet.create({
   indented: { paddingLeft: AVATAR_SIZES.medium + spacing.md },
   member: {
     alignItems: 'center',
-    flexBasis: 128,
     flexDirection: 'row',
     flexGrow: 1,
     gap: spacing.md,

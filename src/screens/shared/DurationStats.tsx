@@ -19,7 +19,7 @@ export function DurationStats({
   const hasActual = actualMinutes !== null;
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       <Stat
         label="Contracted"
         size="small"

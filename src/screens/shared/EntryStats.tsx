@@ -34,7 +34,7 @@ export function EntryStats({ shift }: { shift: ShiftWithEntry }): ReactElement {
       ))}
     </Column>
   ) : (
-    <Row align="flex-start" gap="sm">
+    <Row align="flex-start" gap="sm" wrap>
       {stats.map((stat) => (
         <Stat {...stat} key={stat.label} size={size} />
       ))}

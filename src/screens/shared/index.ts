@@ -11,7 +11,7 @@ export * from './FlagChips';
 export * from './nameSchema';
 export * from './periods';
 export * from './PeriodSelector';
-export * from './reliabilityTone';
+export * from './reliability';
 export * from './RemoveShiftSheet';
 export * from './roles';
 export * from './RowStateChip';

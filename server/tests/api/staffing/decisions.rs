@@ -118,7 +118,7 @@ async fn a_swap_replaces_the_member_and_the_reason() {
     assert_eq!(proposal["memberId"], ben.id);
     assert_eq!(
         proposal["reason"],
-        "Free for the whole shift\nNo record yet · 3 h in July"
+        "Free for the whole shift\nNo history yet · 3 h in July"
     );
 }
 

@@ -21,6 +21,7 @@ type Props = TextProps & {
 // Large variants scale less, as the platforms' own titles do.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1.2,
+  section: 1.7,
   title: 1.5,
 };
 

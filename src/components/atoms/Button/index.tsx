@@ -8,6 +8,7 @@ import {
   radius,
   sizes,
   spacing,
+  useIsLargeText,
   useTheme,
   type Tone,
 } from '@/assets/theme';
@@ -58,9 +59,10 @@ export function Button({
   const styles = useStyles();
   const tone = disabled ? 'muted' : LABEL_TONES[variant];
   const isLink = variant === 'link';
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const isCrowded =
-    fill && size === 'compact' && width / fontScale < MIN_WIDTH_FOR_ICON_ROW;
+    useIsLargeText() ||
+    (fill && size === 'compact' && width < MIN_WIDTH_FOR_ICON_ROW);
 
   return (
     <Touchable
@@ -84,6 +86,7 @@ export function Button({
       {!busy && !isCrowded && icon && <Icon icon={icon} tone={tone} />}
       <AppText
         align="center"
+        maxFontSizeMultiplier={1.5}
         tone={tone}
         variant={size === 'regular' && !isLink ? 'heading' : 'bodyStrong'}
       >

@@ -4,6 +4,7 @@ import { clamp } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import {
+  getTintColor,
   getToneColor,
   spacing,
   useTheme,
@@ -47,7 +48,7 @@ export function ProgressRing({
     <View style={[styles.container, { height: diameter, width: diameter }]}>
       <View aria-hidden style={styles.ring}>
         <Svg height={diameter} width={diameter}>
-          <Circle {...circle} stroke={colors.surfaceRaised} />
+          <Circle {...circle} stroke={getTintColor(colors, 'accent')} />
           {progress > 0 && (
             <Circle
               {...circle}

@@ -1,18 +1,23 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { Tone } from '@/assets/theme';
+import { spacing, type Tone } from '@/assets/theme';
 import { AppText, Row } from '@/components/atoms';
 
 type Props = { label: string; tone?: Tone; value: string };
 
-/** A label on the left and its value on the right. */
+/** A label on the left and its value on the right, or below it when both do not fit. */
 export function DetailRow({ label, tone, value }: Props): ReactElement {
   return (
-    <Row accessible align="flex-start" justify="space-between">
+    <Row accessible justify="space-between" style={styles.row} wrap>
       <AppText tone="muted">{label}</AppText>
-      <AppText align="right" tabular tone={tone} variant="bodyStrong">
+      <AppText tabular tone={tone} variant="bodyStrong">
         {value}
       </AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.md, rowGap: 0 },
+});

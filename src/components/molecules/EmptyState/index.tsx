@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    paddingVertical: 2 * spacing.xl,
+    paddingVertical: spacing.xl,
   },
   text: { maxWidth: 300 },
 });

@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { sizes, spacing, type Tone } from '@/assets/theme';
+import { sizes, spacing, useIsLargeText, type Tone } from '@/assets/theme';
 import {
   AppText,
   Icon,
@@ -10,6 +10,11 @@ import {
   Touchable,
   type IconComponent,
 } from '@/components/atoms';
+
+/** A title of at most this many characters stays beside a chip on a small phone. */
+const MAX_SHORT_TITLE_LENGTH = 12;
+/** With less width than this for the text, `trailing` moves below it. */
+const MIN_TEXT_WIDTHS = { long: 128, short: 88 };
 
 export type ListRowProps = {
   accessibilityLabel?: string;
@@ -45,15 +50,24 @@ export function ListRow({
   trailing,
   value,
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const minTextWidth =
+    fontScale *
+    MIN_TEXT_WIDTHS[title.length > MAX_SHORT_TITLE_LENGTH ? 'long' : 'short'];
   const content = (
     <>
       {leading ??
-        (icon && (
+        (icon && !isLargeText && (
           <IconTile icon={icon} tone={tone === 'default' ? 'accent' : tone} />
         ))}
       <View style={styles.body}>
-        <View style={styles.text}>
-          <AppText numberOfLines={2} tone={tone} variant="bodyStrong">
+        <View style={[styles.text, { flexBasis: minTextWidth }]}>
+          <AppText
+            numberOfLines={isLargeText ? 3 : 2}
+            tone={tone}
+            variant="bodyStrong"
+          >
             {title}
           </AppText>
           {subtitle ? (
@@ -113,5 +127,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  text: { flexBasis: 112, flexGrow: 1, flexShrink: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -39,7 +39,12 @@ export function RangeNavigator({
         onPress={onChoose}
         style={styles.title}
       >
-        <AppText align="center" aria-live="polite" variant="heading">
+        <AppText
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.3}
+          variant="heading"
+        >
           {title}
         </AppText>
         <Icon icon={ChevronDown} size="small" />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { spacing, useIsLargeText } from '@/assets/theme';
 import { AppText, Button, Row } from '@/components/atoms';
 
 type Props = {
@@ -18,10 +18,13 @@ export function SectionHeader({
   title,
   variant = 'heading',
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Row
       justify="space-between"
-      style={action ? styles.withAction : styles.header}
+      style={action && !isLargeText ? styles.withAction : styles.header}
+      wrap={isLargeText}
     >
       <AppText
         role="heading"
@@ -41,7 +44,7 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { marginTop: spacing.xs },
+  header: { marginTop: spacing.xs, rowGap: 0 },
   // The link's touch target is taller than the text, and overlaps the gaps around the header.
   withAction: { marginBottom: -11, marginTop: -7 },
 });

@@ -51,7 +51,7 @@ export function SegmentedControl<TValue extends string>({
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
                 align="center"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.3}
                 style={styles.label}
                 tone={isSelected ? 'onAction' : 'muted'}
                 variant="captionStrong"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, type Tone } from '@/assets/theme';
+import { radius, spacing, useIsLargeText, type Tone } from '@/assets/theme';
 import { AppText, Row } from '@/components/atoms';
 
 type Props = {
@@ -13,7 +13,7 @@ type Props = {
   value: string;
 };
 
-/** A label above a figure. Stats in a `Row` share its width. */
+/** A label above a figure. Stats in a wrapping `Row` share its width, or take a line each in large text. */
 export function Stat({
   label,
   legendColor,
@@ -21,8 +21,10 @@ export function Stat({
   tone,
   value,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View accessible style={styles.stat}>
+    <View accessible style={isLargeText ? styles.line : styles.stat}>
       <Row gap="xs">
         {legendColor ? (
           <View style={[styles.dot, { backgroundColor: legendColor }]} />
@@ -32,7 +34,7 @@ export function Stat({
         </AppText>
       </Row>
       <AppText
-        style={styles.value}
+        style={!isLargeText && styles.value}
         tabular
         tone={tone}
         variant={size === 'medium' ? 'figure' : 'bodyStrong'}
@@ -45,6 +47,14 @@ export function Stat({
 
 const styles = StyleSheet.create({
   dot: { borderRadius: radius.full, height: 8, width: 8 },
+  line: {
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    width: '100%',
+  },
   stat: { alignSelf: 'flex-start', flex: 1, gap: 2 },
   // A figure may use most of the gap to its neighbor before it wraps.
   value: { marginRight: -spacing.sm, maxWidth: '120%' },

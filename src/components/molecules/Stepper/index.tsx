@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing, useIsLargeText } from '@/assets/theme';
 import { AppText, IconButton, Row } from '@/components/atoms';
 
 import { ListRow } from '../ListRow';
@@ -30,9 +31,11 @@ export function Stepper({
   step = 1,
   value,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Row gap="sm" wrap>
-      <View style={styles.label}>
+      <View style={isLargeText ? styles.fullWidth : styles.label}>
         <ListRow subtitle={hint} title={label} />
       </View>
       <Row gap="xs">
@@ -64,6 +67,7 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
   label: { flexBasis: 80, flexGrow: 1 },
-  value: { minWidth: 64 },
+  value: { minWidth: 64, paddingHorizontal: spacing.xs },
 });

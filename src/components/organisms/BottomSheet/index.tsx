@@ -124,12 +124,16 @@ function SheetPanel({
         <GestureDetector gesture={dragGesture}>
           <View style={styles.header}>
             <View style={styles.handle} />
-            <Row>
+            <Row align="flex-start">
               <Column fill gap="none" style={styles.titles}>
-                <AppText role="heading" variant="section">
+                <AppText numberOfLines={3} role="heading" variant="section">
                   {title}
                 </AppText>
-                {subtitle ? <AppText tone="muted">{subtitle}</AppText> : null}
+                {subtitle ? (
+                  <AppText numberOfLines={2} tone="muted">
+                    {subtitle}
+                  </AppText>
+                ) : null}
               </Column>
               <IconButton
                 icon={X}
@@ -187,5 +191,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
   },
   scrim: { backgroundColor: colors.scrim },
-  titles: { paddingVertical: spacing.xs },
+  // The title's first line is level with the close button.
+  titles: { paddingBottom: spacing.xs, paddingTop: 10 },
 }));

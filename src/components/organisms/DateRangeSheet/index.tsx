@@ -60,6 +60,9 @@ function DateRangeEditor({
 }: Omit<Props, 'visible'>): ReactElement {
   const [draft, setDraft] = useState(value);
   const dayCount = countDays(draft);
+  const selectedPreset = presets.find(
+    ({ range }) => range.from === draft.from && range.to === draft.to,
+  );
   const error =
     dayCount > maxDayCount
       ? `Choose at most ${formatCount(maxDayCount, 'day')}.`
@@ -90,7 +93,7 @@ function DateRangeEditor({
               key={label}
               label={label}
               onPress={() => applyRange(range)}
-              selected={range.from === draft.from && range.to === draft.to}
+              selected={label === selectedPreset?.label}
             />
           ))}
         </Row>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/assets/theme';
 import { Row } from '@/components/atoms';
 import { FieldFrame } from '@/components/molecules';
 import {
@@ -83,6 +84,7 @@ export function DateTimeField<TValues extends FieldValues, TOutput>({
       parseDateTime(combineDateAndTime(date, time, timeZone), timeZone),
     ) !== '';
   const inputProps = { disabled, invalid: fieldState.invalid };
+  const isLargeText = useIsLargeText();
 
   function selectInstant(nextDate: string, nextTime: string): void {
     const nextInstant = combineDateAndTime(nextDate, nextTime, timeZone);
@@ -100,7 +102,7 @@ export function DateTimeField<TValues extends FieldValues, TOutput>({
       label={label}
     >
       <Row align="stretch" gap="sm" wrap>
-        <View style={styles.date}>
+        <View style={isLargeText ? styles.fullWidth : styles.date}>
           <DateTimeInput
             {...inputProps}
             {...limits}
@@ -128,5 +130,6 @@ export function DateTimeField<TValues extends FieldValues, TOutput>({
 
 const styles = StyleSheet.create({
   date: { flexBasis: 148, flexGrow: 3 },
+  fullWidth: { width: '100%' },
   time: { flexBasis: 130, flexGrow: 1 },
 });

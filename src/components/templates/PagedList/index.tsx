@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { createThemedStyles, radius, spacing, useTheme } from '@/assets/theme';
@@ -11,6 +11,7 @@ import {
   type QueryState,
 } from '@/components/organisms';
 
+import { ContentInsetContext } from '../ScreenFrame';
 import { useRefreshControl } from '../ScreenFrame/useRefreshControl';
 import {
   buildListEntries,
@@ -64,6 +65,7 @@ export function PagedList<TItem>({
 }: Props<TItem>): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const contentInset = use(ContentInsetContext);
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
 
   function loadNextPage(): void {
@@ -74,7 +76,10 @@ export function PagedList<TItem>({
 
   return (
     <FlashList
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: spacing.xs + contentInset },
+      ]}
       data={buildListEntries(items, { getGroupKey, getSectionTitle })}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -166,7 +171,7 @@ function EntryView<TItem>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   firstSlice: {
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,

@@ -1,5 +1,5 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +21,9 @@ export type ScreenFrameProps = {
   toolbar?: ReactNode;
 };
 
+/** The bottom padding that keeps the end of a scrolling child clear of the home bar. */
+export const ContentInsetContext = createContext(0);
+
 export function useIsInsideTabs(): boolean {
   return use(TabBarLayoutContext) !== undefined;
 }
@@ -40,7 +43,7 @@ export function ScreenFrame({
   // The tab bar covers the bottom inset itself.
   const bottomInset = useIsInsideTabs() ? 0 : insets.bottom;
   // Without a footer, content scrolls under the home bar and ends clear of it.
-  const contentInset = scroll && !footer ? bottomInset : 0;
+  const contentInset = footer ? 0 : bottomInset;
 
   return (
     <View
@@ -69,7 +72,9 @@ export function ScreenFrame({
             {children}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <ContentInsetContext value={contentInset}>
+            <View style={styles.fill}>{children}</View>
+          </ContentInsetContext>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
@@ -84,6 +89,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   fill: { flex: 1 },
   footer: {
+    backgroundColor: colors.canvas,
+    // Fades the content that scrolls beneath the footer.
+    boxShadow: `0 -6px 8px 0 ${colors.canvas}`,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

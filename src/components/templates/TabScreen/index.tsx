@@ -21,12 +21,17 @@ export function TabScreen(props: ScreenProps): ReactElement {
       header={
         <Row gap="sm" style={styles.header}>
           <Column fill gap="none">
-            <AppText numberOfLines={1} role="heading" variant="title">
+            <AppText
+              adjustsFontSizeToFit
+              numberOfLines={1}
+              role="heading"
+              variant="title"
+            >
               {title}
             </AppText>
             {subtitle ? (
               <AppText
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
                 numberOfLines={2}
                 tone="muted"
               >
