@@ -6,6 +6,8 @@ import type { DeviceState, FakeDevice } from '../fakes/FakeDevice';
 export interface PreviewConfig {
   apiUrl?: string;
   device?: Partial<DeviceState>;
+  /** The phone's text size setting: 2 is 200%. */
+  fontScale?: number;
 }
 
 /** How the control panel and end-to-end tests drive the app's fakes. */

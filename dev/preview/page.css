@@ -47,3 +47,9 @@ textarea {
 .framed > div[style*='safe-area-inset'] {
   padding: 47px 0 28px !important;
 }
+
+/* Set by fontScale.ts. The sizes must override the inline styles of react-native-web. */
+[data-font-scaled] {
+  font-size: calc(var(--font-size) * var(--font-scale)) !important;
+  line-height: calc(var(--line-height) * var(--font-scale)) !important;
+}

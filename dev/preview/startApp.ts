@@ -9,6 +9,7 @@ import { APP_NAME, registerApp } from '@/registerApp';
 import { FakeDevice } from '../fakes/FakeDevice';
 import { openScreen } from '../openScreen';
 import { API_URL } from './apiUrl';
+import { simulateFontScale } from './fontScale';
 import { createPreviewServices } from './services';
 
 /** Sends requests as usual, and tells the control panel whose code to show. */
@@ -43,6 +44,11 @@ export function startApp(rootTag: HTMLElement): void {
   (window.parent as unknown as typeof globalThis).onCrewpinPreviewStart?.(
     crewpinPreview,
   );
+
+  const fontScale = globalThis.crewpinPreviewConfig?.fontScale;
+  if (fontScale !== undefined) {
+    simulateFontScale(fontScale);
+  }
 
   registerApp({
     connection: { adapter: createRecordingAdapter(device), baseUrl: API_URL },

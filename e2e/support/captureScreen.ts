@@ -9,12 +9,25 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/screenshots');
 /** Covers the safe-area measurement, which follows a CSS transition, and the layout after it. */
 const LAYOUT_DELAY_MS = 250;
 
-// The large phone and the dark theme come last, which leaves the page as it was opened.
+const MIN_TARGET_SIZE = 44;
+const CONTROL_SELECTOR =
+  '[role=button], [role=checkbox], [role=radio], [role=slider], [role=switch], [role=tab], input, textarea';
+
+// This order changes the theme only twice, and leaves the page as it was opened: large and dark.
 const PHONES = [
-  { height: 640, insets: { bottom: 0, top: 24 }, width: 320 },
-  { height: 844, insets: { bottom: 34, top: 47 }, width: 390 },
-];
-const COLOR_SCHEMES = ['light', 'dark'] as const;
+  {
+    colorSchemes: ['dark', 'light'],
+    height: 640,
+    insets: { bottom: 0, top: 24 },
+    width: 320,
+  },
+  {
+    colorSchemes: ['light', 'dark'],
+    height: 844,
+    insets: { bottom: 34, top: 47 },
+    width: 390,
+  },
+] as const;
 
 /** The rules that apply to a phone app: every control has a name, and text has contrast. */
 const ACCESSIBILITY_RULES = [
@@ -46,9 +59,27 @@ async function findViolations(page: Page): Promise<string[]> {
   );
 }
 
+/** Lists the controls that are narrower or shorter than MIN_TARGET_SIZE. */
+function findSmallTargets(page: Page): Promise<string[]> {
+  return page.locator(CONTROL_SELECTOR).evaluateAll(
+    (controls, minSize) =>
+      controls.flatMap((control) => {
+        const { height, width } = control.getBoundingClientRect();
+        const size = Math.round(Math.min(height, width));
+        return size > 0 && size < minSize
+          ? [
+              `${control.ariaLabel ?? control.textContent}: ${width} x ${height}`,
+            ]
+          : [];
+      }),
+    MIN_TARGET_SIZE,
+  );
+}
+
 /**
  * Saves the page as build/screenshots/AREA/NAME.THEME-WIDTH.png in both themes and widths, and
- * fails the test on an accessibility violation. `height` shows more of a screen that scrolls.
+ * fails the test on an accessibility violation or a small touch target. `height` shows more of a
+ * screen that scrolls.
  */
 export async function captureScreen(
   page: Page,
@@ -68,7 +99,7 @@ export async function captureScreen(
       height: height ?? phone.height,
       width: phone.width,
     });
-    for (const colorScheme of COLOR_SCHEMES) {
+    for (const colorScheme of phone.colorSchemes) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({
@@ -87,5 +118,8 @@ export async function captureScreen(
           .toEqual([]);
       }
     }
+    expect
+      .soft(await findSmallTargets(page), `targets of ${name} (${phone.width})`)
+      .toEqual([]);
   }
 }

@@ -20,6 +20,7 @@ export interface WorkerOptions {
 interface OpenAppOptions {
   device?: Partial<DeviceState>;
   failingPaths?: PathMatcher[];
+  fontScale?: number;
   heldPaths?: PathMatcher[];
   screen?: ScreenTarget;
 }
@@ -79,11 +80,11 @@ export const test = base.extend<
     await use(
       async (
         user,
-        { device, failingPaths = [], heldPaths = [], screen } = {},
+        { device, failingPaths = [], fontScale, heldPaths = [], screen } = {},
       ) => {
         const page = await browser.newPage({
           colorScheme: 'dark',
-          deviceScaleFactor: hasDemoData ? 2 : 1,
+          deviceScaleFactor: hasDemoData ? 1.5 : 1,
           locale: 'en-US',
           reducedMotion: 'reduce',
           timezoneId: TIME_ZONE,
@@ -93,7 +94,7 @@ export const test = base.extend<
         page.on('pageerror', (error) =>
           uncaughtErrors.push(error.stack ?? error.message),
         );
-        await setPreviewConfig(page, { apiUrl: server.url, device });
+        await setPreviewConfig(page, { apiUrl: server.url, device, fontScale });
         if (user) {
           await seedToken(page, user.token);
         }
