@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -28,6 +29,8 @@ import {
 } from '@/assets/theme';
 import { AppText, Column, IconButton, Row } from '@/components/atoms';
 
+import { NestedSheet, SheetLayer, SheetLayerContext } from './SheetLayer';
+
 const DISMISS_DISTANCE = 80;
 
 type Props = {
@@ -51,7 +54,17 @@ export function BottomSheet({
   visible,
   ...panelProps
 }: Props): null | ReactElement {
-  return visible ? (
+  const setNestedSheet = use(SheetLayerContext);
+
+  if (!visible) {
+    return null;
+  }
+  const panel = <SheetPanel {...panelProps} />;
+  // When two nested modals close in one update, iOS dismisses only the inner one, and the outer blocks all touches.
+  if (setNestedSheet && Platform.OS === 'ios') {
+    return <NestedSheet setNestedSheet={setNestedSheet}>{panel}</NestedSheet>;
+  }
+  return (
     <Modal
       aria-label={panelProps.title}
       navigationBarTranslucent
@@ -60,10 +73,10 @@ export function BottomSheet({
       transparent
     >
       <GestureHandlerRootView>
-        <SheetPanel {...panelProps} />
+        <SheetLayer>{panel}</SheetLayer>
       </GestureHandlerRootView>
     </Modal>
-  ) : null;
+  );
 }
 
 function SheetPanel({
