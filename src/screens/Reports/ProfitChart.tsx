@@ -72,7 +72,7 @@ export function ProfitChart({
 
   return (
     <Column gap="sm">
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <View
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           accessible

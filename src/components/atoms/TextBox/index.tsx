@@ -56,6 +56,8 @@ export function TextBox({
           onFocus?.(event);
         }}
         placeholderTextColor={colors.foregroundMuted}
+        // iOS scrolls a multiline input clear of the keyboard only if the input itself does not scroll.
+        scrollEnabled={!inputProps.multiline}
         selectionColor={colors.accent}
         style={[styles.input, inputProps.multiline && styles.multiline]}
         {...inputProps}
@@ -91,8 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: fontFamily.regular,
     fontSize: 16,
     minWidth: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
   },
