@@ -12,18 +12,14 @@ import { getCountry, getCurrencies, getTimeZone } from 'react-native-localize';
 import Permissions from 'react-native-permissions';
 import Share from 'react-native-share';
 
-import type {
-  KeyValueStorage,
-  NetworkService,
-  PlatformServices,
-  PushService,
-} from '../types';
+import type { KeyValueStorage, PlatformServices, PushService } from '../types';
 import { dateTimePickerService } from './dateTimePicker';
 import { eventStreamService } from './eventStream';
 import { createFilePickerService } from './filePicker';
 import { createFileSharingService } from './fileSharing';
 import { createGeolocationService } from './geolocation';
 import { linkService } from './links';
+import { createNetworkService } from './network';
 import { PinMap } from './PinMap';
 import { createTokenStorage } from './tokenStorage';
 
@@ -40,18 +36,6 @@ function createKeyValueStorage(): KeyValueStorage {
     getItem: (key) => database.getItem(key),
     removeItem: (key) => database.removeItem(key),
     setItem: (key, value) => database.setItem(key, value),
-  };
-}
-
-function createNetworkService(): NetworkService {
-  // By default NetInfo polls a Google address to test reachability.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  return {
-    subscribe: (listener) =>
-      // An unknown state counts as online, so that the request is attempted.
-      NetInfo.addEventListener((state) =>
-        listener(state.isConnected !== false),
-      ),
   };
 }
 
@@ -73,7 +57,7 @@ export function createNativeServices(): PlatformServices {
       getRegion: getCountry,
       getTimeZone,
     },
-    network: createNetworkService(),
+    network: createNetworkService(NetInfo),
     PinMap,
     push: pushService,
     storage,
