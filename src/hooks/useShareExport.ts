@@ -1,8 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useStore } from 'react-redux';
 
 import { showToast } from '@/components';
 import { getErrorMessage } from '@/data';
 import { usePlatformServices } from '@/platform';
+import type { RootState } from '@/store/types';
 
 interface CsvExport {
   download: () => Promise<ArrayBuffer>;
@@ -10,15 +12,22 @@ interface CsvExport {
 }
 
 /** Downloads a CSV file and opens the share sheet with it. A failure shows a toast. */
-export function useShareExport(): UseMutationResult<unknown, Error, CsvExport> {
+export function useShareExport(): UseMutationResult<void, Error, CsvExport> {
   const { fileSharing } = usePlatformServices();
+  const store = useStore<RootState>();
   return useMutation({
-    mutationFn: async ({ download, fileName }) =>
-      fileSharing.shareFile({
-        content: await download(),
-        mimeType: 'text/csv',
-        name: fileName,
-      }),
+    mutationFn: async ({ download, fileName }) => {
+      const { sessionKey } = store.getState().session;
+      const content = await download();
+      // A download can finish after sign-out, which has already cleared the exported files.
+      if (store.getState().session.sessionKey === sessionKey) {
+        await fileSharing.shareFile({
+          content,
+          mimeType: 'text/csv',
+          name: fileName,
+        });
+      }
+    },
     onError: (error) => showToast(getErrorMessage(error), 'negative'),
   });
 }

@@ -76,6 +76,16 @@ describe('a restart', () => {
     expect(getClockOffsetMs()).toBe(DAY_MS);
   });
 
+  test('without a token clears the caches of the last session', async () => {
+    const { restartApp, services } = await createSignedInApp();
+    await services.storage.setItem('query-cache:any', '{}');
+    await services.tokenStorage.clearToken();
+
+    await restartApp();
+
+    expect(await services.storage.getItem('query-cache:any')).toBeNull();
+  });
+
   test('stays signed out when the keychain failed to delete the token', async () => {
     const { restartApp, services, store } = await createSignedInApp();
     jest

@@ -39,7 +39,7 @@ export function restoreSession(): AppThunk {
     }
     // A token outlives its sign-out when the keychain refused to delete it.
     if (token === null || savedState?.session.status === 'signedOut') {
-      dispatch(endSession());
+      await dispatch(clearSession());
       return;
     }
     secrets.token = token;
