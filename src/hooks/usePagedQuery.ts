@@ -4,12 +4,11 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { Page, Topic } from '@/data';
 
 interface PagedQueryOptions<ListPage> {
-  enabled?: boolean;
   fetchPage: (
     cursor: string | undefined,
     signal: AbortSignal,
@@ -24,15 +23,12 @@ export type PagedQuery<ListPage extends Page<unknown>> = UseInfiniteQueryResult<
 > & {
   /** The items of every loaded page. */
   items: ListPage['items'][number][];
-  /** Loads the next page, unless there is none or a request is in flight. */
-  loadMore: () => void;
 };
 
 export function usePagedQuery<ListPage extends Page<unknown>>(
   options: PagedQueryOptions<ListPage>,
 ): PagedQuery<ListPage> {
   const query = useInfiniteQuery({
-    enabled: options.enabled,
     // null, because a persisted undefined is restored as null.
     initialPageParam: null as null | string,
     placeholderData: options.keepPreviousData ? keepPreviousData : undefined,
@@ -41,17 +37,12 @@ export function usePagedQuery<ListPage extends Page<unknown>>(
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     queryKey: options.queryKey,
   });
-  const { data, fetchNextPage, hasNextPage, isFetching } = query;
+  const { data } = query;
 
   const items = useMemo(
     () => data?.pages.flatMap((page) => page.items) ?? [],
     [data],
   );
-  const loadMore = useCallback(() => {
-    if (hasNextPage && !isFetching) {
-      void fetchNextPage();
-    }
-  }, [fetchNextPage, hasNextPage, isFetching]);
 
-  return { ...query, items, loadMore };
+  return { ...query, items };
 }

@@ -69,7 +69,8 @@ export function PagedList<TItem>({
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
 
   function loadNextPage(): void {
-    if (query.hasNextPage) {
+    // During a refetch, fetchNextPage would cancel it and leave the loaded pages stale.
+    if (query.hasNextPage && !query.isFetching) {
       void query.fetchNextPage?.();
     }
   }
