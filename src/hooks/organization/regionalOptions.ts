@@ -6,7 +6,7 @@ import {
   fetchRegionalData,
   type RegionalData,
 } from '@/data/services/regionalData';
-import { formatTimeZone, joinDetails } from '@/utils';
+import { DISPLAY_LOCALE, formatTimeZone, joinDetails } from '@/utils';
 
 export interface RegionalOptions {
   currencies: Option[];
@@ -50,7 +50,9 @@ function buildRegionalOptions({
 }
 
 function sortByLabel(options: Option[]): Option[] {
+  // localeCompare would create a collator for each comparison, which is slow on Hermes.
+  const collator = new Intl.Collator(DISPLAY_LOCALE);
   return options.sort((first, second) =>
-    first.label.localeCompare(second.label),
+    collator.compare(first.label, second.label),
   );
 }
