@@ -188,6 +188,11 @@ export default defineConfig(
           selector: 'Property[key.name=/^(notation|signDisplay)$/]',
         },
         {
+          message: 'A phone renders text only inside AppText.',
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])',
+        },
+        {
           message: 'src/ has no code for the browser preview.',
           selector:
             'BinaryExpression[left.property.name="OS"][right.value="web"]',

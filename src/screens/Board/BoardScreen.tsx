@@ -12,11 +12,11 @@ import {
   SkeletonBlock,
   StatusChip,
   TabScreen,
+  useIsOnline,
 } from '@/components';
 import { useIsLive } from '@/hooks/live';
 import { useMembership } from '@/hooks/session';
 import { useBoard } from '@/hooks/shifts';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { useOpenTab } from '@/navigation/useOpenTab';
 import { TrialBanner } from '@/screens/shared';
