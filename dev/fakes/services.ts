@@ -16,7 +16,7 @@ import {
   type FakeDevice,
 } from './FakeDevice';
 
-export const FAKE_PUSH_TOKEN = 'fake-push-token';
+const FAKE_PUSH_TOKEN = 'fake-push-token';
 export const FAKE_TOKEN_KEY = 'fake-keychain-token';
 
 type FindVenue = () => Promise<Coordinates | undefined>;

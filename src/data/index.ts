@@ -1,4 +1,4 @@
-export { ApiError, type ApiErrorCode, isApiError } from './apiError';
+export { isApiError } from './apiError';
 export type {
   Page,
   QueryParameters,

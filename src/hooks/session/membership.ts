@@ -26,14 +26,9 @@ export function useMe({
   });
 }
 
-/** Null on the onboarding screens, where the user has no organization yet. */
-export function useOptionalMembership(): Membership | null {
-  return useContext(MembershipContext);
-}
-
 /** The user's membership of the selected organization. */
 export function useMembership(): Membership {
-  const membership = useOptionalMembership();
+  const membership = useContext(MembershipContext);
   if (!membership) {
     throw new Error('useMembership requires a selected organization');
   }

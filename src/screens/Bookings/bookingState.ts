@@ -3,7 +3,7 @@ import { parseDateTime } from '@/utils';
 
 type Booking = Schema<'Booking'>;
 
-export function hasEnded({ endsAt }: Booking): boolean {
+function hasEnded({ endsAt }: Booking): boolean {
   return parseDateTime(endsAt) <= getServerNow();
 }
 
