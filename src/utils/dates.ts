@@ -1,16 +1,24 @@
-import { DateTime } from 'luxon';
+import { DateTime, Info } from 'luxon';
 
 /** Inclusive calendar dates, as `YYYY-MM-DD`. */
 export type DateRange = { from: string; to: string };
 
 export const DISPLAY_LOCALE = 'en-US';
 
+/** Returns undefined, which is the phone's zone, for a `timeZone` that is newer than the phone's zone data. */
+export function resolveTimeZone(timeZone?: string): string | undefined {
+  return Info.normalizeZone(timeZone).isValid ? timeZone : undefined;
+}
+
 /**
  * Parses an RFC 3339 instant or a `YYYY-MM-DD` date into `timeZone` (default: the phone's).
  * A date keeps its calendar day in every zone.
  */
 export function parseDateTime(value: string, timeZone?: string): DateTime {
-  return DateTime.fromISO(value, { locale: DISPLAY_LOCALE, zone: timeZone });
+  return DateTime.fromISO(value, {
+    locale: DISPLAY_LOCALE,
+    zone: resolveTimeZone(timeZone),
+  });
 }
 
 export function toIsoDate(dateTime: DateTime): string {
@@ -23,7 +31,7 @@ export function toIsoInstant(dateTime: DateTime): string {
 
 /** Returns the current date in `timeZone`, as `YYYY-MM-DD`. */
 export function getToday(timeZone?: string): string {
-  return toIsoDate(DateTime.now().setZone(timeZone));
+  return toIsoDate(DateTime.now().setZone(resolveTimeZone(timeZone)));
 }
 
 export function addDays(date: string, dayCount: number): string {

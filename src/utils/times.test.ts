@@ -92,3 +92,9 @@ test('combineDateAndTime reads the wall clock in the given zone', () => {
     '2027-06-13T02:30:00.000Z',
   );
 });
+
+test('a zone that the phone lacks falls back to the phone’s zone', () => {
+  const instant = '2027-06-12T21:00:00Z';
+
+  expect(formatTime(instant, 'America/Unknown_City')).toBe(formatTime(instant));
+});

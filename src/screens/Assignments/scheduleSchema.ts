@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { getMinutesBetween, parseDateTime, toIsoInstant } from '@/utils';
+import {
+  getMinutesBetween,
+  parseDateTime,
+  resolveTimeZone,
+  toIsoInstant,
+} from '@/utils';
 
 const MINUTES_PER_DAY = 24 * 60;
 const DEFAULT_DURATION_MINUTES = 4 * 60;
@@ -85,6 +90,8 @@ export function convertWallClockTime(
   toZone: string,
 ): string {
   return toIsoInstant(
-    parseDateTime(instant, fromZone).setZone(toZone, { keepLocalTime: true }),
+    parseDateTime(instant, fromZone).setZone(resolveTimeZone(toZone), {
+      keepLocalTime: true,
+    }),
   );
 }

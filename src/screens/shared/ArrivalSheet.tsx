@@ -12,6 +12,7 @@ import {
   formatTime,
   getFirstName,
   getMinutesBetween,
+  resolveTimeZone,
   splitInstant,
   toIsoInstant,
 } from '@/utils';
@@ -91,7 +92,9 @@ export function ArrivalSheet({
           label="Arrival time"
           mode="time"
           onChange={(time) =>
-            setArrivesAt(resolveArrivalTime(time, now.setZone(timeZone)))
+            setArrivesAt(
+              resolveArrivalTime(time, now.setZone(resolveTimeZone(timeZone))),
+            )
           }
           value={splitInstant(arrivesAt, timeZone).time}
         />
