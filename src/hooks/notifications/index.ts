@@ -20,7 +20,7 @@ export function useNotifications(): PagedQuery<NotificationPage> {
   });
 }
 
-export function useUnreadCount(): number {
+export function useUnreadNotificationCount(): number {
   const { data } = useQuery({
     queryFn: ({ signal }) => fetchUnreadCount(signal),
     queryKey: ['notifications', 'unread-count'],

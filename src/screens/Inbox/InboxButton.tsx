@@ -3,13 +3,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components';
-import { useUnreadCount } from '@/hooks/notifications';
+import { useUnreadNotificationCount } from '@/hooks/notifications';
 
 export function InboxButton(): ReactElement {
   const navigation = useNavigation();
   return (
     <IconButton
-      badgeCount={useUnreadCount()}
+      badgeCount={useUnreadNotificationCount()}
       icon={Bell}
       label="Notifications"
       onPress={() => navigation.navigate('Inbox')}

@@ -20,7 +20,7 @@ import {
   getApprovableEntry,
 } from '@/screens/shared';
 
-import { AttendanceCard } from './AttendanceCard';
+import { CheckInOutCard } from './CheckInOutCard';
 import { FlagsSection } from './FlagsSection';
 import { HistorySection } from './HistorySection';
 import { SummaryCard } from './SummaryCard';
@@ -42,7 +42,7 @@ export function TimesheetDetailScreen({
             <EditRestrictionNotice row={row} />
             <SummaryCard row={row} />
             <FlagsSection row={row} />
-            <AttendanceCard row={row} />
+            <CheckInOutCard row={row} />
             <HistorySection history={history} timeZone={row.timezone} />
           </>
         )}

@@ -8,7 +8,7 @@ import { ListCard, ListRow, SectionHeader } from '@/components';
 import type { Schema } from '@/data';
 import { formatDateTime, formatDistance } from '@/utils';
 
-export function AttendanceCard({
+export function CheckInOutCard({
   row: { canEdit, timeEntry, timezone },
 }: {
   row: Schema<'TimesheetRow'>;
