@@ -189,8 +189,7 @@ export default defineConfig(
         },
         {
           message: 'A phone renders text only inside AppText.',
-          selector:
-            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])',
+          selector: String.raw`:matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/][expression.raw!="null"])`,
         },
         {
           message: 'src/ has no code for the browser preview.',
