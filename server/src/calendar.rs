@@ -156,10 +156,7 @@ async fn download_calendar(
         .map(|shift| create_event(shift, now))
         .collect();
     calendar.name(&format!("{} shifts", member.organization_name));
-    let headers = [
-        (header::CONTENT_TYPE, "text/calendar; charset=utf-8"),
-        (header::CACHE_CONTROL, "no-store"),
-    ];
+    let headers = [(header::CONTENT_TYPE, "text/calendar; charset=utf-8")];
     Ok((headers, calendar.to_string()).into_response())
 }
 

@@ -102,7 +102,6 @@ impl<const COLUMN_COUNT: usize> CsvExport<COLUMN_COUNT> {
             (header::CONTENT_TYPE, "text/csv; charset=utf-8".to_owned()),
             (header::CONTENT_DISPOSITION, disposition),
             (header::CONTENT_LENGTH, byte_count.to_string()),
-            (header::CACHE_CONTROL, "no-store".to_owned()),
         ];
         let body = Body::from_stream(ReaderStream::with_capacity(self.file, CHUNK_BYTES));
         Ok((headers, body).into_response())

@@ -3,7 +3,7 @@ use std::time::{Duration, Instant};
 use axum::{
     body::HttpBody,
     extract::{MatchedPath, Request, State},
-    http::{HeaderName, HeaderValue},
+    http::{HeaderName, HeaderValue, header},
     middleware::Next,
     response::{IntoResponse, Response},
 };
@@ -46,6 +46,10 @@ pub async fn supervise_request(
 
     let duration_us = started_at.elapsed().as_micros() as u64;
     span.in_scope(|| tracing::info!(status = response.status().as_u16(), duration_us, "response"));
+    // A phone's HTTP cache would keep pay and contact details on disk after sign-out.
+    response
+        .headers_mut()
+        .insert(header::CACHE_CONTROL, HeaderValue::from_static("no-store"));
     for (name, value) in [
         (REQUEST_ID, request_id),
         (SERVER_TIME, state.now().to_string()),

@@ -122,3 +122,13 @@ async fn deletion_keeps_pay_without_coordinates() {
         .unwrap();
     assert_eq!(entry, (8000, 0));
 }
+
+#[tokio::test]
+async fn responses_are_not_cacheable() {
+    let app = TestApp::start().await;
+    let client = app.sign_in("mia@example.test").await;
+
+    let response = client.get("/me").await;
+
+    assert_eq!(response.headers["cache-control"], "no-store");
+}

@@ -125,6 +125,6 @@ async fn the_trace_log_has_no_code_token_or_key() {
         assert!(!log.contains(secret), "the log contains {secret}");
     }
     // The same digits can occur by chance as a part of a timestamp, a duration or an id.
-    let code_pattern = regex::Regex::new(&format!(r"[^\w.:]{code}[^\w.]")).unwrap();
+    let code_pattern = regex::Regex::new(&format!(r"(\\n|[^\w.:]){code}[^\w.]")).unwrap();
     assert!(!code_pattern.is_match(&log), "the log contains {code}");
 }
