@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { TabName } from '@/navigation/types';
+
 /** Clicks the topmost button with exactly this name: a sheet comes after the screen that it covers. */
 export async function pressButton(
   page: Page,
@@ -19,4 +21,8 @@ export async function fillField(
 /** Ignores the screens lower in the stack, which stay in the document. */
 export function getVisibleText(page: Page, text: RegExp | string): Locator {
   return page.getByText(text).filter({ visible: true });
+}
+
+export async function openTab(page: Page, name: TabName): Promise<void> {
+  await page.getByRole('tab', { name }).click();
 }
