@@ -22,7 +22,11 @@ interface OpenAppOptions {
   failingPaths?: PathMatcher[];
   fontScale?: number;
   heldPaths?: PathMatcher[];
+  /** Runs in the page before the app loads. */
+  initScript?: () => void;
   screen?: ScreenTarget;
+  /** The phone's zone. Defaults to TIME_ZONE. */
+  timeZone?: string;
 }
 
 interface TestFixtures {
@@ -80,14 +84,22 @@ export const test = base.extend<
     await use(
       async (
         user,
-        { device, failingPaths = [], fontScale, heldPaths = [], screen } = {},
+        {
+          device,
+          failingPaths = [],
+          fontScale,
+          heldPaths = [],
+          initScript,
+          screen,
+          timeZone = TIME_ZONE,
+        } = {},
       ) => {
         const page = await browser.newPage({
           colorScheme: 'dark',
           deviceScaleFactor: hasDemoData ? 1.5 : 1,
           locale: 'en-US',
           reducedMotion: 'reduce',
-          timezoneId: TIME_ZONE,
+          timezoneId: timeZone,
           viewport: { height: 844, width: 390 },
         });
         pages.push(page);
@@ -95,6 +107,9 @@ export const test = base.extend<
           uncaughtErrors.push(error.stack ?? error.message),
         );
         await setPreviewConfig(page, { apiUrl: server.url, device, fontScale });
+        if (initScript) {
+          await page.addInitScript(initScript);
+        }
         if (user) {
           await seedToken(page, user.token);
         }

@@ -14,7 +14,8 @@ import { addDays, getToday } from '@/utils';
 type Board = Schema<'Board'>;
 type Shift = Schema<'Shift'>;
 
-export const SCHEDULE_DAY_COUNT = 30;
+/** Reaches the end of next month, for which auto-staff creates shifts. */
+const SCHEDULE_DAY_COUNT = 62;
 
 /** A status also changes with the time alone, which no event reports. */
 const REFETCH_INTERVAL_MS = 60_000;

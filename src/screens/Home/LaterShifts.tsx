@@ -1,32 +1,79 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DateTime } from 'luxon';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import {
+  Button,
+  Column,
   DateTile,
   ListCard,
   ListRow,
+  Row,
   SectionHeader,
-  StatusChip,
 } from '@/components';
 import type { Schema } from '@/data';
-import { needsConfirmation, SCHEDULE_DAY_COUNT } from '@/hooks/shifts';
-import { getShiftTitle } from '@/screens/shared';
+import { useMembership } from '@/hooks/session';
+import { needsConfirmation } from '@/hooks/shifts';
+import { ConfirmShiftButton, getShiftTitle } from '@/screens/shared';
 import {
+  addDays,
   formatCount,
+  formatDate,
   formatDuration,
   formatTimeRange,
+  getToday,
   joinDetails,
   parseDateTime,
+  splitInstant,
 } from '@/utils';
+
+const LISTED_DAY_COUNT = 30;
+
+type Shift = Schema<'Shift'>;
 
 interface Props {
   now: DateTime;
-  shifts: readonly Schema<'Shift'>[];
+  shifts: readonly Shift[];
 }
 
+/** The shifts of the next 30 days, and on request those after them. */
 export function LaterShifts({ now, shifts }: Props): ReactElement {
-  const navigation = useNavigation();
+  const { timezone } = useMembership();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const lastDate = addDays(getToday(timezone), LISTED_DAY_COUNT);
+  const listedShifts = shifts.filter(
+    ({ startsAt }) => splitInstant(startsAt, timezone).date <= lastDate,
+  );
+  const remainingShifts = shifts.slice(listedShifts.length);
+
+  return (
+    <>
+      {listedShifts.length > 0 && (
+        <ShiftSection
+          now={now}
+          shifts={listedShifts}
+          title={`Next ${LISTED_DAY_COUNT} days`}
+        />
+      )}
+      {remainingShifts.length > 0 &&
+        (isExpanded ? (
+          <ShiftSection now={now} shifts={remainingShifts} title="Later" />
+        ) : (
+          <Button
+            label={`Show ${formatCount(remainingShifts.length, 'later shift')}`}
+            onPress={() => setIsExpanded(true)}
+            variant="link"
+          />
+        ))}
+    </>
+  );
+}
+
+function ShiftSection({
+  now,
+  shifts,
+  title,
+}: Props & { title: string }): ReactElement {
   const totalMinutes = shifts.reduce(
     (sum, shift) => sum + shift.contractedMinutes,
     0,
@@ -39,44 +86,59 @@ export function LaterShifts({ now, shifts }: Props): ReactElement {
           formatCount(shifts.length, 'shift'),
           formatDuration(totalMinutes),
         )}
-        title={`Next ${SCHEDULE_DAY_COUNT} days`}
+        title={title}
       />
       <ListCard>
-        {shifts.map((shift) => {
-          const { clientName, endsAt, id, location, startsAt } = shift;
-          const isThisMonth = parseDateTime(
-            startsAt,
-            location.timezone,
-          ).hasSame(now, 'month');
-          return (
-            <ListRow
-              key={id}
-              leading={
-                <DateTile
-                  caption={isThisMonth ? 'weekday' : 'month'}
-                  date={startsAt}
-                  timeZone={location.timezone}
-                />
-              }
-              onPress={() =>
-                navigation.navigate('ShiftDetail', { shiftId: id })
-              }
-              subtitle={joinDetails(
-                formatTimeRange(startsAt, endsAt, location.timezone, {
-                  compact: true,
-                }),
-                clientName && location.name,
-              )}
-              title={getShiftTitle(shift)}
-              trailing={
-                needsConfirmation(shift, now) && (
-                  <StatusChip label="Confirm" tone="caution" />
-                )
-              }
-            />
-          );
-        })}
+        {shifts.map((shift) => (
+          <ShiftRow key={shift.id} now={now} shift={shift} />
+        ))}
       </ListCard>
     </>
+  );
+}
+
+function ShiftRow({
+  now,
+  shift,
+}: {
+  now: DateTime;
+  shift: Shift;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { clientName, endsAt, id, location, startsAt } = shift;
+  const { timezone } = location;
+  const title = getShiftTitle(shift);
+  const isThisMonth = parseDateTime(startsAt, timezone).hasSame(now, 'month');
+  const offersConfirmation = needsConfirmation(shift, now);
+
+  // The button is beside the row, because a screen reader cannot reach one inside it.
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <ListRow
+          control={offersConfirmation ? false : undefined}
+          leading={
+            <DateTile
+              caption={isThisMonth ? 'weekday' : 'month'}
+              date={startsAt}
+              timeZone={timezone}
+            />
+          }
+          onPress={() => navigation.navigate('ShiftDetail', { shiftId: id })}
+          subtitle={joinDetails(
+            formatTimeRange(startsAt, endsAt, timezone, { compact: true }),
+            clientName && location.name,
+          )}
+          title={title}
+        />
+      </Column>
+      {offersConfirmation && (
+        <ConfirmShiftButton
+          accessibilityLabel={`Confirm ${title} on ${formatDate(startsAt, timezone, 'monthDay')}`}
+          shiftId={id}
+          variant="secondary"
+        />
+      )}
+    </Row>
   );
 }

@@ -1,21 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { DateTime } from 'luxon';
 import type { ReactElement, ReactNode } from 'react';
 
-import {
-  EmptyState,
-  ListCard,
-  ListRow,
-  NoticeBanner,
-  SectionHeader,
-} from '@/components';
+import { NoticeBanner } from '@/components';
 import type { Schema } from '@/data';
-import { useMembership } from '@/hooks/session';
-import { useOpenTab } from '@/navigation/useOpenTab';
 import { getShiftTitle } from '@/screens/shared';
 import { formatDate } from '@/utils';
 
+import { EmptySchedule } from './EmptySchedule';
 import { LaterShifts } from './LaterShifts';
 import { organizeSchedule } from './organizeSchedule';
 import { RunningShiftCard } from './RunningShiftCard';
@@ -57,36 +49,8 @@ export function OwnSchedule({
         <UpcomingShiftCard key={nextShift.id} now={now} shift={nextShift} />
       )}
       {teamSections}
-      {laterShifts.length > 0 && <LaterShifts now={now} shifts={laterShifts} />}
+      <LaterShifts now={now} shifts={laterShifts} />
       {!runningShift && !nextShift && <EmptySchedule />}
-    </>
-  );
-}
-
-function EmptySchedule(): ReactElement {
-  const openTab = useOpenTab();
-  const title = 'No shifts scheduled yet.';
-
-  return useMembership().role === 'crew' ? (
-    <EmptyState
-      action={{
-        label: 'Set your availability',
-        onPress: () => openTab('Availability'),
-      }}
-      icon={CalendarDays}
-      message="Shifts show up here when you’re assigned. Say when you can work, so that you get the right ones."
-      title={title}
-    />
-  ) : (
-    <>
-      <SectionHeader title="Your shifts" />{' '}
-      <ListCard>
-        <ListRow
-          icon={CalendarDays}
-          subtitle="Shifts that you work yourself show up here."
-          title={title}
-        />
-      </ListCard>
     </>
   );
 }

@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
-import { Button, Row, showToast } from '@/components';
-import { getErrorMessage, type Schema } from '@/data';
-import { useConfirmShift } from '@/hooks/shifts';
+import { Button, Row } from '@/components';
+import type { Schema } from '@/data';
 
+import { ConfirmShiftButton } from './ConfirmShiftButton';
 import { DeclineSheet } from './DeclineSheet';
 
 interface Props {
@@ -19,17 +19,7 @@ export function ShiftResponseButtons({
   isPrimary,
   shift,
 }: Props): ReactElement {
-  const confirmation = useConfirmShift(shift.id);
   const [isDeclining, setIsDeclining] = useState(false);
-
-  async function confirmShift(): Promise<void> {
-    try {
-      await confirmation.mutateAsync();
-      showToast('Shift confirmed');
-    } catch (error) {
-      showToast(getErrorMessage(error), 'negative');
-    }
-  }
 
   return (
     <>
@@ -43,13 +33,10 @@ export function ShiftResponseButtons({
           variant="secondary"
         />
         {shift.confirmedAt === null && (
-          <Button
-            busy={confirmation.isPending}
+          <ConfirmShiftButton
             fill
             icon={Check}
-            label="Confirm"
-            onPress={confirmShift}
-            size="compact"
+            shiftId={shift.id}
             variant={isPrimary ? 'primary' : 'secondary'}
           />
         )}

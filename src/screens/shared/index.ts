@@ -2,6 +2,7 @@ export * from './ApproveButton';
 export * from './ArrivalSheet';
 export * from './CallButton';
 export * from './CheckOutButton';
+export * from './ConfirmShiftButton';
 export * from './DurationStats';
 export * from './EditRestrictionNotice';
 export * from './EntryStats';
