@@ -116,3 +116,24 @@ test('a shift is removed from its detail', async ({ openApp, server }) => {
   await expect(getVisibleText(page, /^1 seat to fill$/).last()).toBeVisible();
   await expect(page.getByTestId(/^board-shift-/)).toHaveCount(0);
 });
+
+test('a member who is overdue can be called before the no-show', async ({
+  openApp,
+  server,
+}) => {
+  const { booking, owner } = await createStaffedBooking(server);
+  const { memberId } = await addMember(owner, {
+    displayName: 'Ines Roy',
+    identifier: createPhoneNumber(),
+  });
+  const shift = await addShift(owner, { bookingId: booking.id, memberId });
+  await server.setClock(getTimeAfter(15));
+
+  const page = await openApp(owner, { screen: ['Board'] });
+
+  const row = page.getByTestId(`board-shift-${shift.id}`);
+  await expect(row).toContainText('Was due at 5:00 PM');
+  await expect(
+    row.getByRole('button', { name: 'Call Ines Roy' }),
+  ).toBeVisible();
+});

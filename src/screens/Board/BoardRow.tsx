@@ -114,13 +114,14 @@ function UnfilledSeatsRow({
 }
 
 function ShiftRow({
-  item: { needsCover, shift },
+  item: { isOverdue, needsCover, shift },
 }: {
   item: ItemProps<'shift'>;
 }): ReactElement {
   const navigation = useNavigation();
   const { id, memberName, memberPhone } = shift;
-  const { text, tone } = describeAttendance(shift);
+  const { text, tone } = describeAttendance(shift, isOverdue);
+  const offersCall = memberPhone !== null && (needsCover || isOverdue);
 
   return (
     <Column gap="sm" testID={`board-shift-${id}`}>
@@ -132,9 +133,9 @@ function ShiftRow({
         title={memberName}
         trailing={<ShiftStatusChip shift={shift} />}
       />
-      {needsCover && (
+      {(needsCover || offersCall) && (
         <Row gap="sm">
-          {memberPhone ? (
+          {offersCall ? (
             <CallButton
               accessibilityLabel={`Call ${memberName}`}
               fill
@@ -143,10 +144,12 @@ function ShiftRow({
               size="compact"
             />
           ) : null}
-          <FindCoverButton
-            accessibilityLabel={`Find cover for ${memberName}`}
-            target={{ shiftId: id }}
-          />
+          {needsCover && (
+            <FindCoverButton
+              accessibilityLabel={`Find cover for ${memberName}`}
+              target={{ shiftId: id }}
+            />
+          )}
         </Row>
       )}
     </Column>
@@ -175,7 +178,10 @@ function FindCoverButton({
   );
 }
 
-function describeAttendance(shift: Schema<'Shift'>): {
+function describeAttendance(
+  shift: Schema<'Shift'>,
+  isOverdue: boolean,
+): {
   text: string;
   tone?: Tone;
 } {
@@ -204,6 +210,9 @@ function describeAttendance(shift: Schema<'Shift'>): {
   const startTime = formatTime(startsAt, timezone);
   if (status === 'no_show') {
     return { text: `Due at ${startTime}` };
+  }
+  if (isOverdue) {
+    return { text: `Was due at ${startTime}`, tone: 'caution' };
   }
   return confirmedAt
     ? { text: `Starts at ${startTime}` }

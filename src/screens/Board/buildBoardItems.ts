@@ -25,7 +25,7 @@ type ItemContent =
         'hasPin' | 'id' | 'name'
       >;
     }
-  | { needsCover: boolean; shift: Shift; type: 'shift' };
+  | { isOverdue: boolean; needsCover: boolean; shift: Shift; type: 'shift' };
 
 /** One row. It holds only what it shows, so that an unchanged row compares equal after a refetch. */
 export type BoardItem = ItemContent & { key: string; locationId: string };
@@ -142,6 +142,7 @@ function buildCrewRows(
       (shift) => shift.declinedAt === null || shiftsToCover.includes(shift),
     )
     .map((shift) => ({
+      isOverdue: isOverdue(shift, now),
       key: shift.id,
       needsCover: shiftsToCover.includes(shift),
       shift,
@@ -160,4 +161,12 @@ function buildCrewRows(
         ...shiftRows,
       ]
     : shiftRows;
+}
+
+/** True without a check-in from the first full minute after the start until the shift is a no-show. */
+function isOverdue({ startsAt, status }: Shift, now: DateTime): boolean {
+  return (
+    status === 'scheduled' &&
+    now.minus({ minutes: 1 }).toMillis() >= Date.parse(startsAt)
+  );
 }
