@@ -17,7 +17,7 @@ test('a member sets two ranges, one overnight, and copies them to another day', 
   const crew = await addMember(await createOrganization(server));
   const page = await openApp(crew, { screen: ['Availability'] });
   await expect(
-    page.getByText('You won’t be proposed for shifts'),
+    page.getByText('You won’t be suggested for shifts'),
   ).toBeVisible();
 
   await pressButton(page, 'Friday: Not available');

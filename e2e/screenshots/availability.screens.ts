@@ -102,6 +102,6 @@ test('member availability, empty after the trial', async ({
   const page = await openApp(owner, {
     screen: ['MemberAvailability', { memberId }],
   });
-  await expect(page.getByText('Casey won’t be proposed')).toBeVisible();
+  await expect(page.getByText('Casey won’t be suggested')).toBeVisible();
   await captureScreen(page, 'member-read-only');
 });

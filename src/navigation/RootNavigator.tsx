@@ -19,6 +19,7 @@ import {
   OnboardingNavigator,
 } from './navigators';
 import type { RootNavigationRef } from './types';
+import { useAccessChangeToast } from './useAccessChangeToast';
 import { useNavigationTheme } from './useNavigationTheme';
 
 interface Props {
@@ -65,6 +66,7 @@ function SignedInNavigator({ navigationRef }: Props): ReactElement {
   const membership = me?.memberships.find(
     (candidate) => candidate.organizationId === organizationId,
   );
+  useAccessChangeToast(membership);
   // After sign-in or a deactivation, the selected organization is none of the user's.
   const fallbackOrganizationId =
     membership || isFetching ? undefined : me?.memberships[0]?.organizationId;

@@ -126,7 +126,8 @@ export function TabBar({
               type: 'tabPress',
             });
             if (index !== state.index && !event.defaultPrevented) {
-              navigation.navigate(route.name, route.params);
+              // Without params, so that a filter or dates that a link set do not outlast the visit.
+              navigation.navigate(route.name);
             }
           }}
         />

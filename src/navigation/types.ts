@@ -56,7 +56,8 @@ export type RootStackParamList = PersonalParamList & {
   MemberDetail: { memberId: string };
   OnShift: { shiftId: string };
   OrganizationSettings: undefined;
-  Payroll: undefined;
+  /** `date` selects the pay period that contains it. */
+  Payroll: undefined | { date?: string };
   PayrollMember: { memberId: string; payPeriodId: string };
   PaySchedule: undefined;
   Profile: undefined;

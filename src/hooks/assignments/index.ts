@@ -2,6 +2,7 @@ import {
   skipToken,
   useMutation,
   useQuery,
+  useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -20,6 +21,8 @@ import { DEPENDENT_TOPICS } from '@/hooks/live';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 
 type Shift = Schema<'Shift'>;
+
+const CREATION_KEY = ['shifts', 'create'];
 
 /** Every active member, with their availability for `slot`. Idle while `slot` is undefined. */
 export function useCrewOptions(
@@ -48,7 +51,14 @@ export function useCreateShift(): UseMutationResult<
   return useMutation({
     meta: { invalidates: DEPENDENT_TOPICS.shifts },
     mutationFn: createShift,
+    mutationKey: CREATION_KEY,
   });
+}
+
+/** The returned function is current at once, whereas `isPending` waits for a render that a double tap can precede. */
+export function useIsCreatingShift(): () => boolean {
+  const queryClient = useQueryClient();
+  return () => queryClient.isMutating({ mutationKey: CREATION_KEY }) > 0;
 }
 
 export function useUpdateShift(

@@ -14,7 +14,11 @@ import {
   StackScreen,
 } from '@/components';
 import { createId, getErrorMessage, getServerNow, type Schema } from '@/data';
-import { useCreateShift, useCrewOptions } from '@/hooks/assignments';
+import {
+  useCreateShift,
+  useCrewOptions,
+  useIsCreatingShift,
+} from '@/hooks/assignments';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
 import { getShiftTimes, TrialBanner } from '@/screens/shared';
 import { joinDetails, matchesSearch, toIsoInstant } from '@/utils';
@@ -58,6 +62,7 @@ export function CrewPicker({ booking, organization }: Props): ReactElement {
       getPhase(openedAt) === 'started' ? toIsoInstant(openedAt) : undefined,
   });
   const createShift = useCreateShift();
+  const isCreatingShift = useIsCreatingShift();
   const [searchText, setSearchText] = useState('');
   const [request, setRequest] = useState<{
     option: CrewOption;
@@ -69,6 +74,9 @@ export function CrewPicker({ booking, organization }: Props): ReactElement {
     { displayName, memberId }: CrewOption,
     startsAt?: string,
   ): void {
+    if (isCreatingShift()) {
+      return;
+    }
     const fillsLastSeat = booking.filledSeatCount + 1 >= booking.crewNeeded;
     createShift.mutate(
       { bookingId: booking.id, id: createId(), memberId, startsAt },

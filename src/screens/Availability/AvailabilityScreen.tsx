@@ -19,7 +19,7 @@ export function AvailabilityScreen(): ReactElement {
         {({ rules }) => (
           <AvailabilityEditor
             isEditable
-            noHoursMessage="You won’t be proposed for shifts until you add some. Tap a day to start."
+            noHoursMessage="You won’t be suggested for shifts until you add some. Tap a day to start."
             rules={rules}
           />
         )}

@@ -31,7 +31,7 @@ export function MemberAvailabilityScreen({
           <AvailabilityEditor
             isEditable={isOwn || (membership.role === 'owner' && !isReadOnly)}
             memberId={otherMemberId}
-            noHoursMessage={`${subject} won’t be proposed for shifts until hours are added.`}
+            noHoursMessage={`${subject} won’t be suggested for shifts until hours are added.`}
             rules={rules}
           />
         )}

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components';
+import { Button, EmptyState } from '@/components';
 import type { BookingFilter } from '@/hooks/bookings';
 
 interface Props {
@@ -52,24 +52,33 @@ export function BookingsEmptyState({
     }
     case 'upcoming': {
       return (
-        <EmptyState
-          action={
-            canAdd
-              ? {
-                  icon: Plus,
-                  label: 'Add a booking',
-                  onPress: () => navigation.navigate('BookingForm'),
-                }
-              : undefined
-          }
-          icon={Ticket}
-          message={
-            canAdd
-              ? 'Add one by hand, or import them from your booking software.'
-              : 'New bookings will show here.'
-          }
-          title="No upcoming bookings"
-        />
+        <>
+          <EmptyState
+            action={
+              canAdd
+                ? {
+                    icon: Plus,
+                    label: 'Add a booking',
+                    onPress: () => navigation.navigate('BookingForm'),
+                  }
+                : undefined
+            }
+            icon={Ticket}
+            message={
+              canAdd
+                ? 'Add one by hand, or import them from your booking software.'
+                : 'New bookings will show here.'
+            }
+            title="No upcoming bookings"
+          />
+          {canAdd && (
+            <Button
+              label="Import from a file or your software"
+              onPress={() => navigation.navigate('BookingImport')}
+              variant="link"
+            />
+          )}
+        </>
       );
     }
   }

@@ -15,7 +15,7 @@ import {
   StatusChip,
 } from '@/components';
 import { createId, getErrorMessage, getServerNow, type Schema } from '@/data';
-import { useCreateShift } from '@/hooks/assignments';
+import { useCreateShift, useIsCreatingShift } from '@/hooks/assignments';
 import { useIsReadOnly } from '@/hooks/session';
 import { useCoverCandidates } from '@/hooks/staffing';
 import { ArrivalSheet, TrialBanner } from '@/screens/shared';
@@ -45,12 +45,16 @@ export function CandidateList({
   const isReadOnly = useIsReadOnly();
   const query = useCoverCandidates(resource, id);
   const creation = useCreateShift();
+  const isCreatingShift = useIsCreatingShift();
   const [arrivingCandidate, setArrivingCandidate] = useState<Candidate>();
 
   async function assignCandidate(
     { displayName, memberId }: Candidate,
     arrivesAt?: string,
   ): Promise<void> {
+    if (isCreatingShift()) {
+      return;
+    }
     // Awaited, because a live update can unmount this list before `mutate` would call back.
     try {
       await creation.mutateAsync({

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
@@ -79,9 +79,15 @@ function CoverPlaceholder({
 function Cover({ target }: { target: CoverTarget }): ReactElement {
   const navigation = useNavigation();
   const hasEnded = useNow(30_000) >= parseDateTime(target.endsAt);
+  // A notification can lead here long after its event, so the action leads on to the record.
   const action = {
-    label: 'Go back',
-    onPress: navigation.goBack,
+    label: target.resource === 'bookings' ? 'Open booking' : 'Open shift',
+    onPress: () =>
+      navigation.dispatch(
+        target.resource === 'bookings'
+          ? StackActions.popTo('BookingDetail', { bookingId: target.id })
+          : StackActions.popTo('ShiftDetail', { shiftId: target.id }),
+      ),
     variant: 'secondary',
   } as const;
 

@@ -36,10 +36,16 @@ import { HoursRow } from './HoursRow';
 interface Props {
   /** Runs on pull to refresh, beside the refetch of the hours. */
   onRefresh: () => Promise<unknown>;
+  /** Undefined for the first pay period. */
+  onShowPrevious: (() => void) | undefined;
   period: Schema<'PayPeriod'>;
 }
 
-export function HoursList({ onRefresh, period }: Props): ReactElement {
+export function HoursList({
+  onRefresh,
+  onShowPrevious,
+  period,
+}: Props): ReactElement {
   const query = useOwnHours({ from: period.startDate, to: period.endDate });
   const totals = query.data?.pages[0]?.totals;
 
@@ -47,6 +53,13 @@ export function HoursList({ onRefresh, period }: Props): ReactElement {
     <PagedList
       empty={
         <EmptyState
+          action={
+            onShowPrevious && {
+              label: 'See the period before',
+              onPress: onShowPrevious,
+              variant: 'secondary',
+            }
+          }
           icon={Clock}
           message="Each shift you work appears here with its pay."
           title="No hours in this period"

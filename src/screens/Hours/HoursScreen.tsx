@@ -19,6 +19,7 @@ export function HoursScreen(): ReactElement {
     periods.find((candidate) =>
       containsDate(candidate, selectedDate ?? today),
     ) ?? periods[0];
+  const previousPeriod = period && periods[periods.indexOf(period) + 1];
 
   return (
     <TabScreen
@@ -39,6 +40,9 @@ export function HoursScreen(): ReactElement {
         <HoursList
           key={period.startDate}
           onRefresh={periodsQuery.refetch}
+          onShowPrevious={
+            previousPeriod && (() => setSelectedDate(previousPeriod.startDate))
+          }
           period={period}
         />
       ) : (

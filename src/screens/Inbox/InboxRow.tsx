@@ -14,6 +14,7 @@ import {
   AppText,
   IconTile,
   ROW_HIT_SLOP,
+  showToast,
   Touchable,
   type IconComponent,
 } from '@/components';
@@ -43,8 +44,11 @@ export function InboxRow({ isNew, item }: Props): ReactElement {
   const openTab = useOpenTab();
 
   function openSubject(): void {
-    const { kind, shiftId } = item;
-    if (!shiftId) {
+    const { bookingId, kind, shiftId } = item;
+    if (!shiftId && bookingId) {
+      showToast('This shift has been removed.', 'info');
+    } else if (!shiftId) {
+      // The notification concerns several shifts.
       openTab(kind === 'no_show' ? 'Board' : 'Home');
     } else if (kind === 'no_show' || kind === 'shift_declined') {
       navigation.navigate('FindCover', { shiftId });

@@ -7,6 +7,7 @@ import { useCallback, type ReactElement } from 'react';
 
 import {
   AppText,
+  Button,
   Column,
   IconTile,
   ListCard,
@@ -19,13 +20,15 @@ import { useIsReadOnly, useMembership } from '@/hooks/session';
 
 const STEPS = [
   {
+    doneSubtitle: 'Done. Add another',
     icon: MapPin,
     key: 'hasLocation',
-    route: 'Locations',
+    route: 'LocationForm',
     subtitle: 'Pin the venue where crew check in',
     title: 'Add a location',
   },
   {
+    doneSubtitle: 'Done. Invite another',
     icon: UserPlus,
     key: 'hasCrew',
     route: 'InviteMember',
@@ -33,6 +36,7 @@ const STEPS = [
     title: 'Invite your crew',
   },
   {
+    doneSubtitle: 'Done. Add another',
     icon: Ticket,
     key: 'hasBooking',
     route: 'BookingForm',
@@ -85,12 +89,13 @@ function OwnerChecklist(): null | ReactElement {
           tone="positive"
         />
       </Column>
-      {STEPS.map(({ icon, key, route, subtitle, title }) =>
+      {STEPS.map(({ doneSubtitle, icon, key, route, subtitle, title }) =>
         progress[key] ? (
           <ListRow
             key={key}
             leading={<IconTile icon={Check} tone="positive" />}
-            subtitle="Done"
+            onPress={() => navigation.navigate(route)}
+            subtitle={doneSubtitle}
             subtitleTone="positive"
             title={title}
           />
@@ -103,6 +108,13 @@ function OwnerChecklist(): null | ReactElement {
             title={title}
           />
         ),
+      )}
+      {!progress.hasBooking && (
+        <Button
+          label="Import bookings instead"
+          onPress={() => navigation.navigate('BookingImport')}
+          variant="link"
+        />
       )}
     </ListCard>
   );

@@ -40,11 +40,14 @@ type SheetName = 'export' | 'lock' | 'unlock' | MemberIssue;
 
 export function PayrollScreen({
   navigation,
+  route,
 }: ScreenProps<'Payroll'>): ReactElement {
   const { timezone } = useMembership();
   const isReadOnly = useIsReadOnly();
   // A date rather than an id, so that the selection survives a schedule change.
-  const [selectedDate, setSelectedDate] = useState(() => getToday(timezone));
+  const [selectedDate, setSelectedDate] = useState(
+    () => route.params?.date ?? getToday(timezone),
+  );
   const [openSheet, setOpenSheet] = useState<null | SheetName>(null);
   const periodsQuery = usePayPeriods();
   const periods = periodsQuery.data ?? [];

@@ -41,14 +41,19 @@ export function ApproveAllButton({
   );
 }
 
-export function OpenPayrollButton(): ReactElement {
+/** Opens the pay period that contains `date`. */
+export function OpenPayrollButton({
+  date,
+}: {
+  date: string | undefined;
+}): ReactElement {
   const navigation = useNavigation();
 
   return (
     <Button
       icon={Wallet}
       label="Continue to Payroll"
-      onPress={() => navigation.navigate('Payroll')}
+      onPress={() => navigation.navigate('Payroll', { date })}
       variant="secondary"
     />
   );

@@ -15,7 +15,12 @@ import { useIsReadOnly, useMembership } from '@/hooks/session';
 import { useTimesheet, type TimesheetFilter } from '@/hooks/timesheets';
 import { useShareExport } from '@/hooks/useShareExport';
 import type { ScreenProps } from '@/navigation/types';
-import { formatDateRange, formatNumber, joinDetails } from '@/utils';
+import {
+  formatDateRange,
+  formatNumber,
+  joinDetails,
+  type DateRange,
+} from '@/utils';
 
 import { ApproveAllButton, OpenPayrollButton } from './FooterButtons';
 import { TimesheetList } from './TimesheetList';
@@ -31,17 +36,24 @@ export function TimesheetsScreen({
   const { role } = useMembership();
   const isReadOnly = useIsReadOnly();
   const [isChoosingRange, setIsChoosingRange] = useState(false);
+  const [chosenRange, setChosenRange] = useState<DateRange>();
   const csvExport = useShareExport();
 
   const presets = useRangePresets();
   const [defaultPreset] = presets;
   const filter = route.params?.filter ?? 'all';
+  const tabRange = chosenRange ?? defaultPreset.range;
   const range = {
-    from: route.params?.from ?? defaultPreset.range.from,
-    to: route.params?.to ?? defaultPreset.range.to,
+    from: route.params?.from ?? tabRange.from,
+    to: route.params?.to ?? tabRange.to,
   };
   const query = useTimesheet(range, filter);
   const totals = query.data?.pages[0]?.totals;
+
+  function chooseRange(nextRange: DateRange): void {
+    setChosenRange(nextRange);
+    navigation.setParams({ from: undefined, to: undefined });
+  }
 
   function renderFooter(): null | ReactElement {
     if (!totals || totals.rowCount === 0 || isReadOnly) {
@@ -57,7 +69,7 @@ export function TimesheetsScreen({
       );
     }
     return role === 'owner' && totals.unapprovedCount === 0 ? (
-      <OpenPayrollButton />
+      <OpenPayrollButton date={query.items[0]?.date} />
     ) : null;
   }
 
@@ -104,7 +116,7 @@ export function TimesheetsScreen({
       />
       <DateRangeSheet
         maxDayCount={MAX_DAY_COUNT}
-        onChange={(value) => navigation.setParams(value)}
+        onChange={chooseRange}
         onClose={() => setIsChoosingRange(false)}
         presets={presets}
         value={range}
