@@ -51,11 +51,11 @@ test('acceptance check 3: a check-in at 600 m is refused with the distance', asy
   });
 });
 
-test('acceptance check 4: a check-in 15 minutes after the start has the status late', async ({
+test('acceptance check 4: a check-in 15 minutes after the start is late and flagged', async ({
   openApp,
   server,
 }) => {
-  const { crew, shift } = await createStaffedBooking(server);
+  const { crew, owner, shift } = await createStaffedBooking(server);
   await server.setClock(getTimeAfter(25));
   const page = await openApp(crew);
 
@@ -64,6 +64,10 @@ test('acceptance check 4: a check-in 15 minutes after the start has the status l
   await expect(page.getByRole('heading', { name: 'On shift' })).toBeVisible();
   await expect(getVisibleText(page, /^Late$/)).toBeVisible();
   expect(await loadShift(crew, shift)).toMatchObject({ status: 'late' });
+  const ownerPage = await openApp(owner, { screen: ['Timesheets'] });
+  await expect(
+    ownerPage.getByTestId('timesheet-row').getByText('Late', { exact: true }),
+  ).toBeVisible();
 });
 
 test('a check-out from outside stores its note and its flag', async ({
