@@ -20,13 +20,14 @@ interface ScreenStates {
   name: string;
   /** The request that the screen cannot render without. */
   path: PathMatcher;
-  role?: 'crew';
+  role?: 'crew' | 'teammate';
   states: ('error' | 'loading' | 'offline' | 'read-only')[];
 }
 
 const AFTER_TRIAL = getTimeAfter(31 * 24 * 60);
 const BOOKING_PATH = /^\/bookings\/[\da-f-]{36}$/;
-const SHIFT_PATH = /^\/shifts\/[\da-f-]{36}$/;
+/** A shift that the board or a list has loaded renders from the cache. */
+const SHIFT_PATH = /^\/(board|shifts)/;
 
 const SCREENS: ScreenStates[] = [
   {
@@ -74,7 +75,7 @@ const SCREENS: ScreenStates[] = [
   {
     getScreen: ({ shift }) => ['OnShift', { shiftId: shift.id }],
     name: 'on-shift',
-    path: /^\/shifts/,
+    path: SHIFT_PATH,
     role: 'crew',
     states: ['loading', 'error', 'offline'],
   },
@@ -83,6 +84,35 @@ const SCREENS: ScreenStates[] = [
     name: 'location-form',
     path: /^\/locations/,
     states: ['loading', 'error'],
+  },
+  {
+    getScreen: ({ booking }) => ['FindCover', { bookingId: booking.id }],
+    name: 'find-cover',
+    path: BOOKING_PATH,
+    states: ['offline'],
+  },
+  {
+    getScreen: ({ teammateShift }) => [
+      'CheckIn',
+      { shiftId: teammateShift.id },
+    ],
+    name: 'check-in',
+    path: SHIFT_PATH,
+    role: 'teammate',
+    states: ['error'],
+  },
+  {
+    getScreen: ({ shift }) => ['CheckOut', { shiftId: shift.id }],
+    name: 'check-out',
+    path: SHIFT_PATH,
+    role: 'crew',
+    states: ['loading', 'error'],
+  },
+  {
+    getScreen: () => ['PaySchedule'],
+    name: 'pay-schedule',
+    path: '/organization',
+    states: ['offline'],
   },
   {
     getScreen: () => ['Crew'],
@@ -143,12 +173,6 @@ const SCREENS: ScreenStates[] = [
     path: '/calendar-feed',
     role: 'crew',
     states: ['loading', 'error', 'offline'],
-  },
-  {
-    getScreen: () => ['ImportSettings'],
-    name: 'import-settings',
-    path: '/imports',
-    states: ['read-only'],
   },
   {
     getScreen: () => ['OrganizationSettings'],

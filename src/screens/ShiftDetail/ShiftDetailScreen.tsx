@@ -58,11 +58,14 @@ export function ShiftDetailScreen({
   return (
     <StackScreen
       footer={
-        isOwn ? (
-          <OwnActions now={now} shift={query.data} />
-        ) : (
-          <CoverAction now={now} shift={query.data} />
-        )
+        isOwn
+          ? (hasOpenEntry(query.data) ||
+              isAwaitingCheckIn(query.data, now)) && (
+              <OwnActions now={now} shift={query.data} />
+            )
+          : canBeCovered(query.data, now) && (
+              <FindCoverButton shiftId={query.data.id} />
+            )
       }
       onRefresh={query.refetch}
       title={isOwn ? 'Your shift' : 'Shift'}
@@ -88,14 +91,11 @@ interface ActionProps {
   shift: Schema<'Shift'>;
 }
 
-function OwnActions({ now, shift }: ActionProps): null | ReactElement {
+function OwnActions({ now, shift }: ActionProps): ReactElement {
   const navigation = useNavigation();
 
   if (hasOpenEntry(shift)) {
     return <CheckOutButton shift={shift} />;
-  }
-  if (!isAwaitingCheckIn(shift, now)) {
-    return null;
   }
   const isCheckInOpen = hasCheckInOpened(shift, now);
   return (
@@ -114,16 +114,16 @@ function OwnActions({ now, shift }: ActionProps): null | ReactElement {
   );
 }
 
-function CoverAction({ now, shift }: ActionProps): null | ReactElement {
+function FindCoverButton({ shiftId }: { shiftId: string }): ReactElement {
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
 
-  return canBeCovered(shift, now) ? (
+  return (
     <Button
       disabled={isReadOnly}
       icon={UserPlus}
       label="Find cover"
-      onPress={() => navigation.navigate('FindCover', { shiftId: shift.id })}
+      onPress={() => navigation.navigate('FindCover', { shiftId })}
     />
-  ) : null;
+  );
 }

@@ -50,8 +50,8 @@ export function NoticeBanner({
       style={[
         styles.banner,
         {
-          backgroundColor: applyOpacity(colors[appearance.tone], 0.08),
-          borderColor: applyOpacity(colors[appearance.tone], 0.3),
+          backgroundColor: colors.surface,
+          borderColor: applyOpacity(colors[appearance.tone], 0.5),
         },
       ]}
     >

@@ -24,7 +24,7 @@ type Props = {
 
 const TEXT_STYLE = {
   fontFamily: fontFamily.regular,
-  paddingVertical: spacing.sm,
+  marginVertical: spacing.sm,
 };
 
 /** Looks like an input and opens a picker. Its accessible name is "`label`: `valueText`". */
