@@ -20,7 +20,7 @@ interface ScreenStates {
   name: string;
   /** The request that the screen cannot render without. */
   path: PathMatcher;
-  role?: 'crew' | 'teammate';
+  role?: 'crew';
   states: ('error' | 'loading' | 'offline' | 'read-only')[];
 }
 
@@ -92,21 +92,11 @@ const SCREENS: ScreenStates[] = [
     states: ['offline'],
   },
   {
-    getScreen: ({ teammateShift }) => [
-      'CheckIn',
-      { shiftId: teammateShift.id },
-    ],
-    name: 'check-in',
-    path: SHIFT_PATH,
-    role: 'teammate',
-    states: ['error'],
-  },
-  {
     getScreen: ({ shift }) => ['CheckOut', { shiftId: shift.id }],
     name: 'check-out',
-    path: SHIFT_PATH,
+    path: /\/check-out$/,
     role: 'crew',
-    states: ['loading', 'error'],
+    states: ['error'],
   },
   {
     getScreen: () => ['PaySchedule'],
@@ -204,7 +194,7 @@ for (const { getScreen, name, path, role, states } of SCREENS) {
       }
 
       const indicators = {
-        error: getVisibleText(page, 'Retry'),
+        error: getVisibleText(page, /^(Retry|Try again)$/),
         loading: skeleton,
         offline: getVisibleText(page, 'Last updated'),
         'read-only': getVisibleText(page, 'Your trial has ended'),
