@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { sizes, spacing } from '@/assets/theme';
 import {
@@ -122,48 +122,46 @@ export const BookingCard = memo(function BookingCard({
             </Column>
           </Row>
         </Touchable>
-        <Row gap="sm" wrap>
+        <Row gap="sm" justify="space-between" wrap>
           {names.length > 0 && (
             <AvatarStack maxCount={isNarrow ? 3 : 4} names={names} />
           )}
           {names.length === 0 && countOpenSeats(booking) > 0 && <EmptySeat />}
-          <View style={styles.seatsChip}>
-            <SeatsChip booking={booking} />
-          </View>
-        </Row>
-        {(needsPin || noShowCount > 0 || unconfirmedCount > 0) && (
-          <Row gap="sm" wrap>
-            {needsPin && (
-              <Touchable
-                aria-label={`Place pin for ${locationName}`}
-                onPress={() =>
-                  navigation.navigate('LocationForm', { locationId })
-                }
-                style={styles.chipTarget}
-              >
+          <SeatsChip booking={booking} />
+          {(needsPin || noShowCount > 0 || unconfirmedCount > 0) && (
+            <Row gap="sm" style={styles.issues} wrap>
+              {needsPin && (
+                <Touchable
+                  aria-label={`Place pin for ${locationName}`}
+                  onPress={() =>
+                    navigation.navigate('LocationForm', { locationId })
+                  }
+                  style={styles.chipTarget}
+                >
+                  <StatusChip
+                    icon={MapPinOff}
+                    label="Place pin"
+                    tone="negative"
+                  />
+                </Touchable>
+              )}
+              {noShowCount > 0 && (
                 <StatusChip
-                  icon={MapPinOff}
-                  label="Place pin"
+                  icon={UserX}
+                  label={formatCount(noShowCount, 'no-show')}
                   tone="negative"
                 />
-              </Touchable>
-            )}
-            {noShowCount > 0 && (
-              <StatusChip
-                icon={UserX}
-                label={formatCount(noShowCount, 'no-show')}
-                tone="negative"
-              />
-            )}
-            {unconfirmedCount > 0 && (
-              <StatusChip
-                icon={Clock}
-                label={`${unconfirmedCount} unconfirmed`}
-                tone="muted"
-              />
-            )}
-          </Row>
-        )}
+              )}
+              {unconfirmedCount > 0 && (
+                <StatusChip
+                  icon={Clock}
+                  label={`${unconfirmedCount} unconfirmed`}
+                  tone="muted"
+                />
+              )}
+            </Row>
+          )}
+        </Row>
       </Card>
     </Touchable>
   );
@@ -179,5 +177,5 @@ const styles = StyleSheet.create({
   },
   clientName: { flexGrow: 1 },
   heading: { columnGap: spacing.sm, rowGap: 0 },
-  seatsChip: { marginLeft: 'auto', maxWidth: '100%' },
+  issues: { maxWidth: '100%' },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import {
   Button,
@@ -28,6 +29,8 @@ import {
 } from '@/utils';
 
 const LISTED_DAY_COUNT = 30;
+/** With less width than this for a shift's date and text, its button moves below. */
+const MIN_ROW_WIDTH = 180;
 
 type Shift = Schema<'Shift'>;
 
@@ -105,6 +108,7 @@ function ShiftRow({
   shift: Shift;
 }): ReactElement {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const { clientName, endsAt, id, location, startsAt } = shift;
   const { timezone } = location;
   const title = getShiftTitle(shift);
@@ -113,8 +117,14 @@ function ShiftRow({
 
   // The button is beside the row, because a screen reader cannot reach one inside it.
   return (
-    <Row gap="sm">
-      <Column fill>
+    <Row gap="sm" justify="flex-end" wrap>
+      <Column
+        style={{
+          flexBasis: MIN_ROW_WIDTH * fontScale,
+          flexGrow: 1,
+          flexShrink: 1,
+        }}
+      >
         <ListRow
           control={offersConfirmation ? false : undefined}
           leading={

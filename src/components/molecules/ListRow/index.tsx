@@ -11,8 +11,8 @@ import {
   type IconComponent,
 } from '@/components/atoms';
 
-/** A title of at most this many characters stays beside a chip on a small phone. */
-const MAX_SHORT_TITLE_LENGTH = 12;
+/** Text of at most this many characters stays beside a chip on a small phone. */
+const MAX_SHORT_LENGTHS = { subtitle: 22, title: 12 };
 /** With less width than this for the text, `trailing` moves below it. */
 const MIN_TEXT_WIDTHS = { long: 128, short: 88 };
 
@@ -52,9 +52,11 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
+  const isShort =
+    title.length <= MAX_SHORT_LENGTHS.title &&
+    (subtitle?.length ?? 0) <= MAX_SHORT_LENGTHS.subtitle;
   const minTextWidth =
-    fontScale *
-    MIN_TEXT_WIDTHS[title.length > MAX_SHORT_TITLE_LENGTH ? 'long' : 'short'];
+    fontScale * MIN_TEXT_WIDTHS[isShort || !trailing ? 'short' : 'long'];
   const content = (
     <>
       {leading ??
