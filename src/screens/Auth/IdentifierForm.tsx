@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -34,6 +35,8 @@ export function IdentifierForm({
 
   const submitForm = handleSubmit(({ identifier }) => {
     if (!requestCode.isPending) {
+      // The code screen avoids the keyboard only if the keyboard opens after that screen mounts.
+      Keyboard.dismiss();
       requestCode.mutate(identifier, {
         onSuccess: () => onCodeSent(identifier),
       });
