@@ -5,7 +5,7 @@ import { NoticeBanner } from '@/components';
 import type { Schema } from '@/data';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
 
-import { TrialBanner } from './TrialBanner';
+import { TrialBanner } from '../billing/TrialBanner';
 
 /** Tells a lead or an owner why they cannot change a timesheet row. Otherwise nothing. */
 export function EditRestrictionNotice({

@@ -6,7 +6,7 @@ import { getErrorMessage, type Schema } from '@/data';
 import { useExcuseNoShow } from '@/hooks/assignments';
 import { getFirstName } from '@/utils';
 
-import { MAX_NOTE_LENGTH } from './nameSchema';
+import { MAX_NOTE_LENGTH } from '../nameSchema';
 
 interface Props {
   onClose: () => void;

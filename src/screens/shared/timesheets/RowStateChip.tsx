@@ -7,7 +7,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StatusChip } from '@/components';
 import type { Schema } from '@/data';
 
-import { ShiftStatusChip } from './ShiftStatusChip';
+import { ShiftStatusChip } from '../shifts/ShiftStatusChip';
 
 const APPEARANCES = {
   approved: { icon: Check, label: 'Approved', tone: 'positive' },
