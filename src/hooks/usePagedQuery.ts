@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -36,6 +37,8 @@ export function usePagedQuery<ListPage extends Page<unknown>>(
       options.fetchPage(pageParam ?? undefined, signal),
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     queryKey: options.queryKey,
+    // A refetch requests every loaded page, so a hidden list waits until it is shown again.
+    subscribed: useIsFocused(),
   });
   const { data } = query;
 
