@@ -17,6 +17,12 @@ export default defineConfig<object, WorkerOptions>({
       timeout: 240_000,
       use: { hasDemoData: true },
     },
+    {
+      name: 'performance',
+      testMatch: '*.measure.ts',
+      timeout: 900_000,
+      use: { hasDemoData: true },
+    },
   ],
   reporter: 'list',
   testDir: 'e2e',
