@@ -17,6 +17,7 @@ import {
   fetchBookingSummary,
   updateBooking,
 } from '@/data/services/bookings';
+import { useCreateOrUpdate } from '@/hooks/creationRetries';
 import { DEPENDENT_TOPICS } from '@/hooks/live';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 
@@ -99,7 +100,7 @@ export function useCreateBooking(): UseMutationResult<
   const queryClient = useQueryClient();
   return useMutation({
     meta: { invalidates: DEPENDENT_TOPICS.bookings },
-    mutationFn: createBooking,
+    mutationFn: useCreateOrUpdate(createBooking, updateBooking),
     onSuccess: (booking) =>
       queryClient.setQueryData(getBookingKey(booking.id), booking),
   });

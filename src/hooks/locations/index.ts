@@ -15,6 +15,7 @@ import {
   fetchLocations,
   updateLocation,
 } from '@/data/services/locations';
+import { useCreateOrUpdate } from '@/hooks/creationRetries';
 import { DEPENDENT_TOPICS } from '@/hooks/live';
 import { usePlatformServices, type PositionResult } from '@/platform';
 
@@ -58,7 +59,7 @@ export function useCreateLocation(): UseMutationResult<
   const queryClient = useQueryClient();
   return useMutation({
     meta: { invalidates: ['locations'] },
-    mutationFn: createLocation,
+    mutationFn: useCreateOrUpdate(createLocation, updateLocation),
     // A form that selects the new location needs it before the list has been refetched.
     onSuccess: (location) =>
       queryClient.setQueryData<Location[]>(

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { Button, showToast, StackScreen, useDiscardGuard } from '@/components';
-import { createId } from '@/data';
 import { useCreateShift } from '@/hooks/assignments';
+import { useCreationId } from '@/hooks/creationRetries';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
 import { ErrorNotice, TrialBanner } from '@/screens/shared';
 
@@ -29,7 +29,7 @@ export function NewShiftForm({
   const navigation = useNavigation();
   const membership = useMembership();
   const isReadOnly = useIsReadOnly();
-  const [id] = useState(createId);
+  const getCreationId = useCreationId();
   const { error, isPending, mutate } = useCreateShift();
   const form = useForm({
     defaultValues: {
@@ -53,7 +53,7 @@ export function NewShiftForm({
       {
         contractedMinutes: getContractedMinutes(values),
         endsAt,
-        id,
+        id: getCreationId(values),
         locationId,
         memberId,
         startsAt,

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Send from 'lucide-react-native/icons/send';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -14,7 +14,7 @@ import {
   TextField,
   useDiscardGuard,
 } from '@/components';
-import { createId } from '@/data';
+import { useCreationId } from '@/hooks/creationRetries';
 import { useInviteMember } from '@/hooks/members';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
 import type { ScreenProps } from '@/navigation/types';
@@ -34,7 +34,7 @@ export function InviteMemberScreen({
   const { locale } = usePlatformServices();
   const isReadOnly = useIsReadOnly();
   const inviteMember = useInviteMember();
-  const [id] = useState(createId);
+  const getCreationId = useCreationId();
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: {
       access: DEFAULT_ACCESS,
@@ -55,7 +55,7 @@ export function InviteMemberScreen({
 
   const submitForm = handleSubmit(({ access, ...values }) =>
     inviteMember.mutate(
-      { ...values, ...access, id },
+      { ...values, ...access, id: getCreationId([values, access]) },
       {
         onSuccess: ({ displayName }) => {
           allowLeave();

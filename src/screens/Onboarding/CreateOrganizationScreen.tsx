@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -18,7 +18,7 @@ import {
   useDiscardGuard,
   type Option,
 } from '@/components';
-import { createId } from '@/data';
+import { useCreationId } from '@/hooks/creationRetries';
 import {
   useCreateOrganization,
   useRegionalOptions,
@@ -50,7 +50,7 @@ export function CreateOrganizationScreen({
   const existingMembership = useMe().data?.memberships[0];
   const optionsQuery = useRegionalOptions();
   const createOrganization = useCreateOrganization();
-  const [id] = useState(createId);
+  const getCreationId = useCreationId();
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: {
       currency: locale.getCurrency(),
@@ -86,7 +86,10 @@ export function CreateOrganizationScreen({
             disabled={!optionsQuery.data}
             label="Start free trial"
             onPress={handleSubmit((values) =>
-              createOrganization.mutate({ ...values, id }),
+              createOrganization.mutate({
+                ...values,
+                id: getCreationId(values),
+              }),
             )}
           />
         </>

@@ -10,7 +10,8 @@ import {
   StackScreen,
   useDiscardGuard,
 } from '@/components';
-import { createId, getErrorMessage, isApiError, type Schema } from '@/data';
+import { getErrorMessage, isApiError, type Schema } from '@/data';
+import { useCreationId } from '@/hooks/creationRetries';
 import { useSaveTimeEntry } from '@/hooks/timesheets';
 import {
   EditRestrictionNotice,
@@ -36,7 +37,7 @@ export function TimeEntryForm({
 }): ReactElement {
   const navigation = useNavigation();
   const saving = useSaveTimeEntry();
-  const [newEntryId] = useState(createId);
+  const getCreationId = useCreationId();
   const [initialEntry] = useState(row.timeEntry);
   // When someone else changes the entry, untouched fields follow, and touched ones keep their input.
   const form = useForm<EntryValues>({
@@ -59,7 +60,7 @@ export function TimeEntryForm({
   }
 
   const submitForm = form.handleSubmit((values) =>
-    saving.mutate(buildWrite(row, values, newEntryId), {
+    saving.mutate(buildWrite(row, values, getCreationId(values)), {
       onError: (error) => {
         const field = getInvalidField(error);
         if (field) {
