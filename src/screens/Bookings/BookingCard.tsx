@@ -96,7 +96,7 @@ export const BookingCard = memo(function BookingCard({
           <Row>
             <DateTile date={startsAt} timeZone={timezone} />
             <Column fill gap="xs">
-              <Row align="flex-start" style={styles.heading} wrap>
+              <Row align="flex-start" gap="none" style={styles.heading} wrap>
                 <AppText
                   numberOfLines={2}
                   style={[
@@ -176,6 +176,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   clientName: { flexGrow: 1 },
-  heading: { columnGap: spacing.sm, rowGap: 0 },
+  heading: { columnGap: spacing.sm },
   issues: { maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import {
   AppText,
@@ -25,12 +26,16 @@ import {
   splitInstant,
 } from '@/utils';
 
+/** With less width than this for the event's name, the pay moves below it. */
+const MIN_TITLE_WIDTH = 120;
+
 type PayrollEntry = Schema<'PayrollEntry'>;
 
 type Props = { entry: PayrollEntry; onPress: () => void };
 
 export function PayrollEntryRow({ entry, onPress }: Props): ReactElement {
   const membership = useMembership();
+  const { fontScale } = useWindowDimensions();
   const { actualMinutes, checkInAt, hourlyRateMinor, payMinor, timezone } =
     entry;
   const isDeferred =
@@ -41,8 +46,12 @@ export function PayrollEntryRow({ entry, onPress }: Props): ReactElement {
       <Row align="flex-start">
         <DateTile date={checkInAt} timeZone={timezone} />
         <Column fill gap="xs">
-          <Row align="flex-start" gap="sm">
-            <AppText fill numberOfLines={2} variant="bodyStrong">
+          <Row align="flex-start" gap="xs" wrap>
+            <AppText
+              numberOfLines={2}
+              style={{ flexBasis: MIN_TITLE_WIDTH * fontScale, flexGrow: 1 }}
+              variant="bodyStrong"
+            >
               {getEventTitle(entry)}
             </AppText>
             <AppText tabular variant="bodyStrong">

@@ -9,7 +9,7 @@ type Props = { label: string; tone?: Tone; value: string };
 /** A label on the left and its value on the right, or below it when both do not fit. */
 export function DetailRow({ label, tone, value }: Props): ReactElement {
   return (
-    <Row accessible justify="space-between" style={styles.row} wrap>
+    <Row accessible gap="none" justify="space-between" style={styles.row} wrap>
       <AppText tone="muted">{label}</AppText>
       <AppText tabular tone={tone} variant="bodyStrong">
         {value}
@@ -19,5 +19,5 @@ export function DetailRow({ label, tone, value }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.md, rowGap: 0 },
+  row: { columnGap: spacing.md },
 });

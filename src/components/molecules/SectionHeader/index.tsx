@@ -22,8 +22,12 @@ export function SectionHeader({
 
   return (
     <Row
+      gap="none"
       justify="space-between"
-      style={action && !isLargeText ? styles.withAction : styles.header}
+      style={[
+        styles.row,
+        action && !isLargeText ? styles.withAction : styles.header,
+      ]}
       wrap={isLargeText}
     >
       <AppText
@@ -44,7 +48,8 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { marginTop: spacing.xs, rowGap: 0 },
+  header: { marginTop: spacing.xs },
+  row: { columnGap: spacing.md },
   // The link's touch target is taller than the text, and overlaps the gaps around the header.
   withAction: { marginBottom: -11, marginTop: -7 },
 });
