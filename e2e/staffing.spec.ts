@@ -161,7 +161,7 @@ test('Call opens the dialer with the number of the candidate', async ({
   const owner = await createOrganization(server);
   await addAvailableMember(owner, {
     displayName: 'Ben Ortiz',
-    identifier: '+12125550173',
+    identifier: '+12125550175',
   });
   const booking = await addJulyBooking(owner);
   const page = await openApp(owner, {
@@ -170,5 +170,5 @@ test('Call opens the dialer with the number of the candidate', async ({
 
   await pressButton(page, 'Call Ben Ortiz');
 
-  expect((await readDevice(page)).dialedNumbers).toEqual(['+12125550173']);
+  expect((await readDevice(page)).dialedNumbers).toEqual(['+12125550175']);
 });

@@ -158,6 +158,10 @@ test('find cover, nobody free and a long name', async ({ openApp, server }) => {
   await addAvailableMember(owner, { displayName: LONG_NAME });
   await expect(getVisibleText(page, LONG_NAME)).toBeVisible();
   await captureScreen(page, 'cover-long-name');
+
+  await setOffline(page);
+  await expect(getVisibleText(page, 'Last updated')).toBeVisible();
+  await captureScreen(page, 'cover-offline');
 });
 
 test('find cover, covered, loading and error', async ({ openApp, server }) => {

@@ -86,12 +86,6 @@ const SCREENS: ScreenStates[] = [
     states: ['loading', 'error'],
   },
   {
-    getScreen: ({ booking }) => ['FindCover', { bookingId: booking.id }],
-    name: 'find-cover',
-    path: BOOKING_PATH,
-    states: ['offline'],
-  },
-  {
     getScreen: ({ shift }) => ['CheckOut', { shiftId: shift.id }],
     name: 'check-out',
     path: /\/check-out$/,

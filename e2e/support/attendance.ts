@@ -1,14 +1,14 @@
-import { randomInt } from 'node:crypto';
-
 import { moveNorth } from '../../dev/fakes/coordinates';
 import { VENUE } from './builders';
 import type { Member } from './users';
 
 const NEARBY_POSITION = { ...moveNorth(VENUE, 40), accuracy: 10 };
 
+let nextLineNumber = 1000;
+
 /** Tests in one worker share a database, so each user needs a new number. */
 export function createPhoneNumber(): string {
-  return `+1212555${randomInt(1000, 10_000)}`;
+  return `+1212555${nextLineNumber++}`;
 }
 
 /** Checks in through the API, 40 m from VENUE. */
