@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useIsLargeText } from '@/assets/theme';
 import {
@@ -20,6 +21,9 @@ import {
 } from '@/screens/shared';
 import { formatDuration, formatMoney } from '@/utils';
 
+/** Below this window width, a state chip moves under the event's name. */
+const MIN_WIDTH_FOR_CHIP = 375;
+
 export function HoursRow({
   row,
 }: {
@@ -28,12 +32,13 @@ export function HoursRow({
   const navigation = useNavigation();
   const membership = useMembership();
   const { actualMinutes, lastEdit, payMinor, shiftId } = row;
-  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_CHIP;
+  const isStacked = useIsLargeText() || (isNarrow && actualMinutes === null);
   const result =
     actualMinutes === null || payMinor === null ? (
       <RowStateChip row={row} />
     ) : (
-      <Column align={isLargeText ? 'flex-start' : 'flex-end'} gap="none">
+      <Column align={isStacked ? 'flex-start' : 'flex-end'} gap="none">
         <AppText tabular variant="bodyStrong">
           {formatMoney(payMinor, membership, { exact: true })}
         </AppText>
@@ -59,9 +64,9 @@ export function HoursRow({
               {formatRowTimes(row)}
             </AppText>
           </Column>
-          {!isLargeText && result}
+          {!isStacked && result}
         </Row>
-        {isLargeText && <Row>{result}</Row>}
+        {isStacked && <Row>{result}</Row>}
         <FlagChips flags={row.flags} />
         {lastEdit && (
           <AppText numberOfLines={3} tone="muted" variant="caption">
