@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import FlashMessage, {
+  hideMessage,
   showMessage,
   type MessageComponentProps,
 } from 'react-native-flash-message';
@@ -29,11 +30,7 @@ export function showToast(
   tone: NoticeTone = 'positive',
 ): void {
   AccessibilityInfo.announceForAccessibility(message);
-  showMessage({
-    duration: tone === 'positive' ? 2500 : 5000,
-    message,
-    type: MESSAGE_TYPES[tone],
-  });
+  showMessage({ message, type: MESSAGE_TYPES[tone] });
 }
 
 /** Mount it once, after the navigator. */
@@ -41,6 +38,7 @@ export function ToastHost(): ReactElement {
   return (
     <FlashMessage
       animated={!useReducedMotion()}
+      autoHide={false}
       MessageComponent={Toast}
       position="top"
     />
@@ -52,6 +50,13 @@ function Toast({ message }: MessageComponentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { icon, tone } =
     NOTICE_APPEARANCES[TONES_BY_MESSAGE_TYPE[message.type ?? ''] ?? 'info'];
+
+  // The library starts its own timer when the fade-in ends, which can be after an unmount.
+  useEffect(() => {
+    const durationMs = message.type === 'success' ? 2500 : 5000;
+    const timer = setTimeout(() => hideMessage(), durationMs);
+    return () => clearTimeout(timer);
+  }, [message]);
 
   return (
     <View
