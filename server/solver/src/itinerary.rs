@@ -18,31 +18,33 @@ impl Stop<'_> {
     }
 }
 
-/// Which travel constraints apply across a stop without a pin.
-#[derive(Clone, Copy, PartialEq)]
-pub(crate) enum TravelCheck {
-    /// Between all pinned stops. The itinerary is feasible.
-    AllPairs,
-    /// Between consecutive stops only. The value is an upper bound.
-    Consecutive,
-}
-
-/// The best itinerary that ends with one stop.
+/// An itinerary, as a linked list from its last stop.
 struct Label {
     stop_index: usize,
     value: f32,
     previous_label: Option<usize>,
-    /// The slot from which the member travels to the next stop.
+    /// The slot from which the member travels to the next stop. Travel time applies across stops
+    /// without a pin, so this is the last pinned stop, if there is one.
     departure: Slot,
-    /// The label with the highest value among this one and those before it.
+}
+
+/// A stop that the member can choose.
+struct Choice {
+    stop_value: f32,
+    /// The best itinerary that ends with this stop.
+    label: usize,
+    /// The best itinerary that ends with this choice or an earlier one.
     best_label: usize,
+    /// The latest target stop index and result of `find_alternative`.
+    cached_alternative: Option<(usize, usize)>,
 }
 
 pub(crate) struct Planner<'a> {
     stops: &'a [Stop<'a>],
     labels: Vec<Label>,
-    /// The end of each label's stop, in its own vector for a fast binary search.
-    label_ends: Vec<i64>,
+    choices: Vec<Choice>,
+    /// The end of each choice's stop, in its own vector for a fast binary search.
+    choice_ends: Vec<i64>,
 }
 
 impl<'a> Planner<'a> {
@@ -50,69 +52,104 @@ impl<'a> Planner<'a> {
         Self {
             stops,
             labels: Vec::new(),
-            label_ends: Vec::new(),
+            choices: Vec::new(),
+            choice_ends: Vec::new(),
         }
     }
 
     /// Returns the value of the best itinerary. `options` holds pairs of a stop index and its
     /// value, in index order.
-    pub fn plan_itinerary(
-        &mut self,
-        options: impl Iterator<Item = (usize, f32)>,
-        travel_check: TravelCheck,
-    ) -> f32 {
+    pub fn plan_itinerary(&mut self, options: impl Iterator<Item = (usize, f32)>) -> f32 {
         self.labels.clear();
-        self.label_ends.clear();
+        self.choices.clear();
+        self.choice_ends.clear();
         let (mut best_value, mut best_label) = (0.0, 0);
         for (stop_index, stop_value) in options.filter(|&(_, value)| value > 0.0) {
-            let stop = &self.stops[stop_index];
-            let previous_label = self.find_best_predecessor(stop);
-            let (mut value, mut departure) = (stop_value, stop.slot);
-            if let Some(previous) = previous_label.map(|index| &self.labels[index]) {
-                value += previous.value;
-                if travel_check == TravelCheck::AllPairs && !stop.is_pinned {
-                    departure = previous.departure;
-                }
+            let label = self.add_label(stop_index, stop_value, stop_index);
+            if self.labels[label].value > best_value {
+                (best_value, best_label) = (self.labels[label].value, label);
             }
-            if value > best_value {
-                (best_value, best_label) = (value, self.labels.len());
-            }
-            self.labels.push(Label {
-                stop_index,
-                value,
-                previous_label,
-                departure,
+            self.choices.push(Choice {
+                stop_value,
+                label,
                 best_label,
+                cached_alternative: None,
             });
-            self.label_ends.push(stop.slot.interval.end);
+            self.choice_ends
+                .push(self.stops[stop_index].slot.interval.end);
         }
         best_value
     }
 
     /// Returns the stop indexes of the itinerary that was planned last.
     pub fn iterate_stops(&self) -> impl Iterator<Item = usize> {
-        let last_label = self.labels.last().map(|label| label.best_label);
+        let last_label = self.choices.last().map(|choice| choice.best_label);
         std::iter::successors(last_label, |&index| self.labels[index].previous_label)
             .map(|index| self.labels[index].stop_index)
     }
 
-    fn find_best_predecessor(&self, stop: &Stop) -> Option<usize> {
-        let earlier_count = self
-            .label_ends
-            .partition_point(|&end| end <= stop.slot.interval.start);
+    /// Adds the best itinerary that ends with `stop_index`, and whose earlier stops leave time to
+    /// reach the stop at `target_index`. Returns its label.
+    fn add_label(&mut self, stop_index: usize, stop_value: f32, target_index: usize) -> usize {
+        let stop = &self.stops[stop_index];
+        let previous_label = self.find_best_predecessor(stop.slot.interval.start, target_index);
+        let previous = previous_label.map(|index| &self.labels[index]);
+        self.labels.push(Label {
+            stop_index,
+            value: stop_value + previous.map_or(0.0, |label| label.value),
+            previous_label,
+            departure: match previous {
+                Some(label) if !stop.is_pinned => label.departure,
+                _ => stop.slot,
+            },
+        });
+        self.labels.len() - 1
+    }
+
+    /// Returns the best itinerary that ends by `deadline` and leaves time to reach the target.
+    fn find_best_predecessor(&mut self, deadline: i64, target_index: usize) -> Option<usize> {
+        let target = &self.stops[target_index];
+        let earlier_count = self.choice_ends.partition_point(|&end| end <= deadline);
         let (mut best_value, mut best_label) = (0.0, None);
-        for (index, label) in self.labels[..earlier_count].iter().enumerate().rev() {
-            let prefix_best = &self.labels[label.best_label];
+        for choice_index in (0..earlier_count).rev() {
+            let choice = &self.choices[choice_index];
+            let prefix_best = &self.labels[choice.best_label];
             if prefix_best.value <= best_value {
                 break;
             }
-            if stop.is_reachable_from(prefix_best.departure) {
-                return Some(label.best_label);
+            if target.is_reachable_from(prefix_best.departure) {
+                return Some(choice.best_label);
             }
-            if label.value > best_value && stop.is_reachable_from(label.departure) {
-                (best_value, best_label) = (label.value, Some(index));
+            let own_best = &self.labels[choice.label];
+            if own_best.value <= best_value {
+                continue;
+            }
+            let label = if target.is_reachable_from(own_best.departure) {
+                choice.label
+            } else if self.stops[own_best.stop_index].is_pinned {
+                continue;
+            } else {
+                self.find_alternative(choice_index, target_index)
+            };
+            if self.labels[label].value > best_value {
+                (best_value, best_label) = (self.labels[label].value, Some(label));
             }
         }
         best_label
+    }
+
+    /// For a choice without a pin, whose best itinerary has an earlier stop too far from the
+    /// target: returns the best one that has none. The cache keeps the recursion polynomial.
+    fn find_alternative(&mut self, choice_index: usize, target_index: usize) -> usize {
+        let choice = &self.choices[choice_index];
+        if let Some((cached_index, label)) = choice.cached_alternative
+            && cached_index == target_index
+        {
+            return label;
+        }
+        let stop_index = self.labels[choice.label].stop_index;
+        let label = self.add_label(stop_index, choice.stop_value, target_index);
+        self.choices[choice_index].cached_alternative = Some((target_index, label));
+        label
     }
 }

@@ -5,9 +5,10 @@
 //! surplus members turns any state into a feasible solution. The same weights give an upper
 //! bound, so the search usually stops with a proof of optimality.
 
-use crate::itinerary::{Planner, Stop, TravelCheck};
+use crate::itinerary::{Planner, Stop};
 
-/// A component gets `PAIR_VISIT_LIMIT / eligible pairs` sweeps, and at most `SWEEP_LIMIT`.
+/// A component gets `PAIR_VISIT_LIMIT / eligible pairs` sweeps, but at least one cycle, and at
+/// most `SWEEP_LIMIT`.
 const PAIR_VISIT_LIMIT: usize = 30_000_000;
 const SWEEP_LIMIT: usize = 4000;
 const SWEEPS_PER_BOUND: usize = 8;
@@ -76,7 +77,7 @@ pub(crate) fn maximize_filled_seats(
 ) -> SearchResult {
     let mut search = Search::new(component, initial_crews);
     let pair_count: usize = component.eligible_stops.iter().map(Vec::len).sum();
-    let sweep_count = (PAIR_VISIT_LIMIT / pair_count.max(1)).clamp(1, SWEEP_LIMIT);
+    let sweep_count = (PAIR_VISIT_LIMIT / pair_count.max(1)).clamp(FIRST_CYCLE_LENGTH, SWEEP_LIMIT);
     for (sweep_index, (penalty, step)) in iterate_parameters(sweep_count).enumerate() {
         if search.is_optimal() {
             break;
@@ -210,7 +211,7 @@ impl<'a> Search<'a> {
                 value + penalty * NOISE_RATIO * (self.rng.f32() - 0.5),
             )
         });
-        self.planner.plan_itinerary(options, TravelCheck::AllPairs);
+        self.planner.plan_itinerary(options);
         for stop_index in self.planner.iterate_stops() {
             self.filled_count += usize::from(self.shortfalls[stop_index] > 0);
             self.shortfalls[stop_index] -= 1;
@@ -234,10 +235,7 @@ impl<'a> Search<'a> {
             .sum();
         for eligible_stops in &self.component.eligible_stops {
             let options = eligible_stops.iter().map(|&index| (index, weights[index]));
-            bound += f64::from(
-                self.planner
-                    .plan_itinerary(options, TravelCheck::Consecutive),
-            );
+            bound += f64::from(self.planner.plan_itinerary(options));
         }
         self.upper_bound = self.upper_bound.min((bound + ROUNDING_TOLERANCE) as usize);
     }

@@ -58,8 +58,10 @@ fn generate_problem(
     max_event_count: usize,
     max_member_count: usize,
 ) -> impl Strategy<Value = Problem> {
-    let pin = (40.0..40.6).prop_map(|lat| Coordinates { lat, lng: -74.0 });
-    let locations = vec(prop::option::weighted(0.8, pin), LOCATION_COUNT);
+    // The second range gives travel times that are longer than most events.
+    let latitude = prop_oneof![40.0..40.6, 41.0..43.0];
+    let pin = latitude.prop_map(|lat| Coordinates { lat, lng: -74.0 });
+    let locations = vec(prop::option::weighted(0.7, pin), LOCATION_COUNT);
     (locations, vec(generate_member(), 1..=max_member_count))
         .prop_flat_map(move |(locations, members)| {
             let event = generate_event(members.len(), max_event_count as i64 * 2);
@@ -203,6 +205,12 @@ proptest! {
     fn the_upper_bound_is_at_least_the_optimum(problem in generate_problem(8, 4)) {
         let optimum = count_seats_by_brute_force(&problem, &mut Vec::new(), 0);
         prop_assert!(solve_problem(&problem).upper_bound >= optimum);
+    }
+
+    #[test]
+    fn the_upper_bound_is_exact_for_one_member(problem in generate_problem(24, 1)) {
+        let optimum = count_seats_by_brute_force(&problem, &mut Vec::new(), 0);
+        prop_assert_eq!(solve_problem(&problem).upper_bound, optimum);
     }
 
     #[test]
