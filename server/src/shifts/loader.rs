@@ -1,10 +1,11 @@
 use jiff::Timestamp;
+use jiff_sqlx::ToSqlx;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
     model::{LeadContact, Shift, ShiftLocation, TimeEntry},
-    timing::{get_check_in_opening, get_current_flags, get_current_status},
+    timing::{get_check_in_opening, get_current_flags, get_current_status, get_no_show_cutoff},
 };
 use crate::{
     access::Caller,
@@ -28,6 +29,7 @@ pub async fn load_shifts(
         caller.organization_id,
         caller.member_id,
         caller.get_location_scope(),
+        get_no_show_cutoff(caller.now).to_sqlx(),
     );
     Ok(query
         .map(|row| row.into_shift(caller.now))

@@ -1,4 +1,5 @@
--- $1 shift ids, $2 organization, $3 calling member, $4 the caller's location scope.
+-- $1 shift ids, $2 organization, $3 calling member, $4 the caller's location scope,
+-- $5 the no-show cutoff.
 SELECT shifts.id, shifts.booking_id, shifts.member_id, shifts.location_id, shifts.starts_at,
        shifts.ends_at, shifts.contracted_minutes, shifts.status, shifts.confirmed_at,
        shifts.declined_at, shifts.decline_reason,
@@ -10,7 +11,7 @@ SELECT shifts.id, shifts.booking_id, shifts.member_id, shifts.location_id, shift
            SELECT (SELECT display_name FROM members WHERE id = teammate.member_id)
            FROM shifts AS teammate
            WHERE teammate.booking_id = shifts.booking_id AND teammate.member_id <> $3
-             AND teammate.status <> 'cancelled'
+             AND is_seat_filled(teammate.status, teammate.starts_at, $5)
            ORDER BY 1
        ) END AS teammate_names,
        lead.display_name AS "lead_name?", lead.phone AS lead_phone,

@@ -121,6 +121,43 @@ async fn crew_see_a_teammates_name_without_their_phone_or_the_price() {
     assert!(!shift.to_string().contains("Minor"));
 }
 
+/// Assigns Theo Park to the wedding, and returns him and the id of his shift.
+async fn add_teammate(wedding: &Wedding<'_>) -> (TestMember, String) {
+    let teammate = wedding.company.add_crew("Theo Park").await;
+    let shift_id = wedding.company.assign(&wedding.booking_id, &teammate).await;
+    (teammate, shift_id)
+}
+
+#[tokio::test]
+async fn a_no_show_is_not_a_teammate_before_or_after_the_job() {
+    let app = TestApp::start().await;
+    let wedding = Wedding::create(&app).await;
+    add_teammate(&wedding).await;
+
+    app.set_clock("2027-06-12 17:29");
+    let shift = wedding.load_shift().await;
+    assert_eq!(shift["teammateNames"], json!(["Theo Park"]));
+
+    app.set_clock("2027-06-12 17:30");
+    assert_eq!(wedding.load_shift().await["teammateNames"], json!([]));
+
+    app.run_jobs().await;
+    assert_eq!(wedding.load_shift().await["teammateNames"], json!([]));
+}
+
+#[tokio::test]
+async fn a_no_show_who_checks_in_is_a_teammate_again() {
+    let app = TestApp::start().await;
+    let wedding = Wedding::create(&app).await;
+    let (teammate, shift_id) = add_teammate(&wedding).await;
+    app.set_clock("2027-06-12 17:45");
+
+    teammate.check_in(&shift_id).await.expect_success();
+
+    let shift = wedding.load_shift().await;
+    assert_eq!(shift["teammateNames"], json!(["Theo Park"]));
+}
+
 #[tokio::test]
 async fn the_lead_to_call_is_a_lead_of_the_location() {
     let app = TestApp::start().await;
