@@ -11,10 +11,10 @@ use uuid::Uuid;
 
 use crate::{
     billing,
-    database::PooledConnection,
     enums::Role,
     error::{ApiError, ApiResult, ErrorCode},
     http::get_bearer_token,
+    request_connection::RequestConnection,
     state::AppState,
     time_zones::get_time_zone,
 };
@@ -120,18 +120,18 @@ impl Caller {
 }
 
 /// Any signed-in user.
-pub struct UserAccess(pub User, pub PooledConnection);
+pub struct UserAccess(pub User, pub RequestConnection);
 
 /// Any active member, also for an owner's write after the trial.
-pub struct TrialExemptAccess(pub Caller, pub PooledConnection);
+pub struct TrialExemptAccess(pub Caller, pub RequestConnection);
 
 /// Any active member.
-pub struct CrewAccess(pub Caller, pub PooledConnection);
+pub struct CrewAccess(pub Caller, pub RequestConnection);
 
 /// A lead or an owner.
-pub struct LeadAccess(pub Caller, pub PooledConnection);
+pub struct LeadAccess(pub Caller, pub RequestConnection);
 
-pub struct OwnerAccess(pub Caller, pub PooledConnection);
+pub struct OwnerAccess(pub Caller, pub RequestConnection);
 
 impl FromRequestParts<AppState> for UserAccess {
     type Rejection = ApiError;
@@ -141,7 +141,7 @@ impl FromRequestParts<AppState> for UserAccess {
         let session_id = state
             .keys
             .decode_token(get_bearer_token(&parts.headers)?, now)?;
-        let mut db = state.pool.acquire().await?;
+        let mut db = RequestConnection::acquire(state).await?;
         Ok(Self(load_user(&mut db, session_id, now).await?, db))
     }
 }
@@ -160,7 +160,7 @@ impl FromRequestParts<AppState> for TrialExemptAccess {
             .map(|value| Uuid::try_parse_ascii(value.as_bytes()))
             .transpose()
             .map_err(|_| ApiError::validation(ORGANIZATION_HEADER, "must be a UUID"))?;
-        let mut db = state.pool.acquire().await?;
+        let mut db = RequestConnection::acquire(state).await?;
         Ok(Self(
             Caller::load(&mut db, session_id, organization_id, now).await?,
             db,

@@ -1,14 +1,10 @@
 use std::time::Duration;
 
 use sqlx::{
-    Connection, PgConnection, PgPool, Postgres,
+    Connection, PgConnection, PgPool,
     migrate::MigrateError,
-    pool::PoolConnection,
     postgres::{PgConnectOptions, PgPoolOptions},
 };
-use uuid::Uuid;
-
-pub type PooledConnection = PoolConnection<Postgres>;
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
 const IDLE_DURATION_BEFORE_PING: Duration = Duration::from_secs(1);
@@ -48,13 +44,6 @@ pub async fn run_migrations(options: &PgConnectOptions) -> Result<(), MigrateErr
     let mut connection = PgConnection::connect_with(options).await?;
     sqlx::migrate!().run(&mut connection).await?;
     Ok(connection.close().await?)
-}
-
-/// Serializes an organization's writes to members, bookings and assignments until the transaction
-/// ends. Concurrent writers under an exclusion constraint would otherwise deadlock. Check-in and
-/// check-out do not take this lock.
-pub async fn lock_schedule(db: &mut PgConnection, organization_id: Uuid) -> sqlx::Result<()> {
-    acquire_advisory_lock(db, &format!("schedule {organization_id}")).await
 }
 
 /// Waits for the advisory lock `name`, and holds it until the transaction ends.

@@ -9,7 +9,6 @@ use uuid::Uuid;
 
 use crate::{
     access::{Caller, OwnerAccess, UserAccess},
-    database::lock_schedule,
     enums::Role,
     error::{ApiError, ApiResult},
     events::{Change, Topic, publish_change},
@@ -153,11 +152,12 @@ async fn resend_invite(
 /// Revokes the invitation. A member with past shifts is kept as deactivated, and any other is deleted.
 #[utoipa::path(delete, path = "/invites/{id}", params(("id" = Uuid, Path)), responses((status = NO_CONTENT)))]
 async fn revoke_invite(
-    OwnerAccess(caller, mut db): OwnerAccess,
+    OwnerAccess(caller, db): OwnerAccess,
     Path(id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let result = sqlx::query!(
         "UPDATE members SET invite_identifier = NULL
          WHERE id = $1 AND organization_id = $2 AND invite_identifier IS NOT NULL",

@@ -10,7 +10,6 @@ use uuid::Uuid;
 use crate::{
     access::{CrewAccess, OwnerAccess, TrialExemptAccess, UserAccess},
     billing::TRIAL_DURATION,
-    database::lock_schedule,
     enums::{PaySchedule, Role},
     error::ApiResult,
     events::{Change, Topic, publish_access_change, publish_change},
@@ -82,7 +81,7 @@ struct NewOrganization {
 /// Creates an organization with the caller as its owner, and starts the trial.
 #[utoipa::path(post, path = "/organizations", request_body = NewOrganization, responses((status = OK, body = Organization)))]
 async fn create_organization(
-    UserAccess(user, mut db): UserAccess,
+    UserAccess(user, db): UserAccess,
     Json(request): Json<NewOrganization>,
 ) -> ApiResult<Json<Organization>> {
     let id = request.id.unwrap_or_else(Uuid::now_v7);
@@ -94,8 +93,7 @@ async fn create_organization(
         .map_or(DEFAULT_OWNER_NAME, Name::as_str);
     let (first_name, last_name) = split_name(display_name);
 
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, id).await?;
+    let mut tx = db.begin_schedule_transaction(id).await?;
     let is_repeated = sqlx::query!(
         "SELECT FROM members WHERE organization_id = $1 AND user_id = $2 AND active",
         id,
@@ -203,11 +201,12 @@ async fn update_organization(
 /// Deletes the organization and all of its data. Owners only, also after the trial.
 #[utoipa::path(delete, path = "/organization", responses((status = NO_CONTENT)))]
 async fn delete_organization(
-    TrialExemptAccess(caller, mut db): TrialExemptAccess,
+    TrialExemptAccess(caller, db): TrialExemptAccess,
 ) -> ApiResult<StatusCode> {
     caller.require_role(Role::Owner)?;
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let user_ids = sqlx::query_scalar!(
         r#"SELECT user_id AS "user_id!" FROM members WHERE organization_id = $1 AND user_id IS NOT NULL"#,
         caller.organization_id,

@@ -9,6 +9,7 @@ use crate::{
     clock::Clock,
     events::Broker,
     messaging::{Messenger, SendLimits},
+    schedule_lock::ScheduleLocks,
 };
 
 /// The dependencies that an entry point provides.
@@ -24,6 +25,7 @@ pub struct Dependencies {
 pub struct AppState {
     dependencies: Arc<Dependencies>,
     pub broker: Arc<Broker>,
+    pub schedule_locks: Arc<ScheduleLocks>,
     /// Cancelled when the server starts to shut down. Streams and background tasks end on it.
     pub shutdown: CancellationToken,
 }
@@ -31,6 +33,7 @@ pub struct AppState {
 impl AppState {
     pub fn new(dependencies: Dependencies) -> Self {
         Self {
+            schedule_locks: Arc::new(ScheduleLocks::new(dependencies.pool.clone())),
             dependencies: Arc::new(dependencies),
             broker: Arc::default(),
             shutdown: CancellationToken::new(),

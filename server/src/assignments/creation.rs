@@ -2,7 +2,7 @@ use itertools::Itertools;
 use jiff::Timestamp;
 use jiff_sqlx::ToSqlx;
 use serde::Deserialize;
-use sqlx::{Connection, PgConnection};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -12,7 +12,6 @@ use super::{
 };
 use crate::{
     access::{Caller, LeadAccess},
-    database::lock_schedule,
     error::{ApiError, ApiResult, ErrorCode},
     http::Json,
     notifications::NotificationKind,
@@ -41,12 +40,13 @@ pub struct NewShift {
 /// times, widened by the setup and teardown minutes. Availability is not checked.
 #[utoipa::path(post, path = "/shifts", request_body = NewShift, responses((status = OK, body = Shift)))]
 pub async fn create_shift(
-    LeadAccess(caller, mut db): LeadAccess,
+    LeadAccess(caller, db): LeadAccess,
     Json(request): Json<NewShift>,
 ) -> ApiResult<Json<Shift>> {
     let id = request.id.unwrap_or_else(Uuid::now_v7);
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     if let Some(shift) = load_shifts(&mut tx, &caller, &[id]).await?.pop() {
         return Ok(Json(shift));
     }

@@ -2,7 +2,6 @@
 
 use serde::Deserialize;
 use serde_json::{Value, json};
-use sqlx::{Connection, PgConnection};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -14,11 +13,11 @@ use super::{
 use crate::{
     access::{Caller, LeadAccess},
     audit::{AuditAction, AuditChange, record_changes},
-    database::lock_schedule,
     enums::ShiftStatus,
     error::{ApiError, ApiResult, ErrorCode},
     http::{Json, Path},
     notifications::NotificationKind,
+    schedule_lock::ScheduleTransaction,
     shifts::{Shift, load_shift},
     values::{BoundedTimestamp, ContractedMinutes, LongText},
 };
@@ -36,11 +35,13 @@ pub struct ShiftUpdate {
 /// change, and after the check-out nothing can.
 #[utoipa::path(patch, path = "/shifts/{id}", params(("id" = Uuid, Path)), request_body = ShiftUpdate, responses((status = OK, body = Shift)))]
 pub async fn update_shift(
-    LeadAccess(caller, mut db): LeadAccess,
+    LeadAccess(caller, db): LeadAccess,
     Path(id): Path<Uuid>,
     Json(update): Json<ShiftUpdate>,
 ) -> ApiResult<Json<Shift>> {
-    let mut tx = db.begin().await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let shift = lock_managed_shift(&mut tx, &caller, id).await?;
     let shift_move = ShiftMove {
         id,
@@ -86,10 +87,12 @@ pub async fn update_shift(
 /// a no-show stay on record, and fail with `invalid_state`.
 #[utoipa::path(delete, path = "/shifts/{id}", params(("id" = Uuid, Path)), responses((status = OK, body = Shift)))]
 pub async fn delete_shift(
-    LeadAccess(caller, mut db): LeadAccess,
+    LeadAccess(caller, db): LeadAccess,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Shift>> {
-    let mut tx = db.begin().await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let shift = lock_managed_shift(&mut tx, &caller, id).await?;
     if shift.time_entry.is_some() {
         return Err(create_state_error(
@@ -136,11 +139,13 @@ pub struct Excuse {
 /// Cancels a no-show, so that it no longer lowers the member's reliability.
 #[utoipa::path(post, path = "/shifts/{id}/excuse", params(("id" = Uuid, Path)), request_body = Excuse, responses((status = OK, body = Shift)))]
 pub async fn excuse_no_show(
-    LeadAccess(caller, mut db): LeadAccess,
+    LeadAccess(caller, db): LeadAccess,
     Path(id): Path<Uuid>,
     Json(excuse): Json<Excuse>,
 ) -> ApiResult<Json<Shift>> {
-    let mut tx = db.begin().await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let no_show = lock_managed_shift(&mut tx, &caller, id).await?;
     if no_show.status != ShiftStatus::NoShow {
         return Err(create_state_error(&no_show, "is not a no-show"));
@@ -181,10 +186,13 @@ pub async fn excuse_no_show(
     Ok(Json(shift))
 }
 
-/// Takes the schedule lock, and the row lock that a check-in also takes. A lead's own shift
-/// outside their scope is `not_found`.
-async fn lock_managed_shift(db: &mut PgConnection, caller: &Caller, id: Uuid) -> ApiResult<Shift> {
-    lock_schedule(db, caller.organization_id).await?;
+/// Takes the row lock that a check-in also takes. A lead's own shift outside their scope is
+/// `not_found`.
+async fn lock_managed_shift(
+    tx: &mut ScheduleTransaction,
+    caller: &Caller,
+    id: Uuid,
+) -> ApiResult<Shift> {
     sqlx::query!(
         "SELECT FROM shifts
          WHERE id = $1 AND organization_id = $2 AND ($3::uuid[] IS NULL OR location_id = ANY($3))
@@ -193,10 +201,10 @@ async fn lock_managed_shift(db: &mut PgConnection, caller: &Caller, id: Uuid) ->
         caller.organization_id,
         caller.get_location_scope(),
     )
-    .fetch_optional(&mut *db)
+    .fetch_optional(&mut **tx)
     .await?
     .ok_or_else(|| ApiError::not_found("shift", id))?;
-    load_shift(db, caller, id).await
+    load_shift(tx, caller, id).await
 }
 
 fn create_state_error(shift: &Shift, reason: &str) -> ApiError {

@@ -6,19 +6,19 @@ mod rules;
 
 pub use intervals::AvailableIntervals;
 pub use rules::{AvailabilityRule, RuleDay, load_rules, replace_rules};
-use sqlx::{Connection, PgConnection};
+use sqlx::PgConnection;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use self::model::{Availability, AvailabilityUpdate};
 use crate::{
     access::{Caller, CrewAccess, LeadAccess, TrialExemptAccess},
-    database::lock_schedule,
     enums::Role,
     error::ApiResult,
     events::{Change, Topic, publish_change},
     http::{Json, Path},
     members::load_member,
+    request_connection::RequestConnection,
     state::AppState,
 };
 
@@ -39,11 +39,11 @@ async fn get_availability(CrewAccess(caller, mut db): CrewAccess) -> ApiResult<J
 /// Replaces all of the caller's rules. It also works after the trial.
 #[utoipa::path(put, path = "/availability", request_body = AvailabilityUpdate, responses((status = OK, body = Availability)))]
 async fn replace_availability(
-    TrialExemptAccess(caller, mut db): TrialExemptAccess,
+    TrialExemptAccess(caller, db): TrialExemptAccess,
     Json(update): Json<AvailabilityUpdate>,
 ) -> ApiResult<Json<Availability>> {
     Ok(Json(
-        save_availability(&mut db, &caller, caller.member_id, &update).await?,
+        save_availability(db, &caller, caller.member_id, &update).await?,
     ))
 }
 
@@ -69,9 +69,7 @@ async fn replace_member_availability(
         caller.require_write_access()?;
     }
     load_member(&mut db, &caller, id).await?;
-    Ok(Json(
-        save_availability(&mut db, &caller, id, &update).await?,
-    ))
+    Ok(Json(save_availability(db, &caller, id, &update).await?))
 }
 
 async fn load_availability(db: &mut PgConnection, member_id: Uuid) -> ApiResult<Availability> {
@@ -83,14 +81,15 @@ async fn load_availability(db: &mut PgConnection, member_id: Uuid) -> ApiResult<
 }
 
 async fn save_availability(
-    db: &mut PgConnection,
+    db: RequestConnection,
     caller: &Caller,
     member_id: Uuid,
     update: &AvailabilityUpdate,
 ) -> ApiResult<Availability> {
     let rules = update.validate()?;
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     replace_rules(&mut tx, member_id, &rules).await?;
     let change = Change::new(caller.organization_id, Topic::Availability).with_member(member_id);
     publish_change(&mut tx, change).await?;

@@ -75,7 +75,7 @@ pub async fn load_rules(
     Ok(rules_by_member)
 }
 
-/// Call it in a transaction that holds [`crate::database::lock_schedule`]. Without the lock, two
+/// Call it in a [`crate::schedule_lock::ScheduleTransaction`]. Without the lock, two
 /// concurrent calls would store the rules of both.
 pub async fn replace_rules(
     db: &mut PgConnection,

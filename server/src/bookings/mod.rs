@@ -7,7 +7,7 @@ use jiff::SignedDuration;
 use jiff_sqlx::ToSqlx;
 pub use model::{Booking, load_booking, load_bookings};
 use serde::Deserialize;
-use sqlx::{Connection, PgConnection};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -15,7 +15,6 @@ use uuid::Uuid;
 use crate::{
     access::{Caller, LeadAccess, OwnerAccess},
     assignments::{BookingChange, apply_booking_changes},
-    database::lock_schedule,
     enums::{BookingStatus, Role},
     error::ApiResult,
     events::{Change, Event, Topic, publish_change, publish_events},
@@ -60,12 +59,13 @@ struct NewBooking {
 
 #[utoipa::path(post, path = "/bookings", request_body = NewBooking, responses((status = OK, body = Booking)))]
 async fn create_booking(
-    OwnerAccess(caller, mut db): OwnerAccess,
+    OwnerAccess(caller, db): OwnerAccess,
     Json(request): Json<NewBooking>,
 ) -> ApiResult<Json<Booking>> {
     let id = request.id.unwrap_or_else(Uuid::now_v7);
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     if let Some(booking) = model::find_booking(&mut tx, &caller, id).await? {
         return Ok(Json(booking));
     }
@@ -122,12 +122,13 @@ impl BookingUpdate {
 /// `crewNotes`.
 #[utoipa::path(patch, path = "/bookings/{id}", params(("id" = Uuid, Path)), request_body = BookingUpdate, responses((status = OK, body = Booking)))]
 async fn update_booking(
-    LeadAccess(caller, mut db): LeadAccess,
+    LeadAccess(caller, db): LeadAccess,
     Path(id): Path<Uuid>,
     Json(update): Json<BookingUpdate>,
 ) -> ApiResult<Json<Booking>> {
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let previous = load_booking(&mut tx, &caller, id).await?;
     if !update.has_only_crew_notes() {
         caller.require_role(Role::Owner)?;

@@ -15,6 +15,7 @@ mod upsert;
 
 use axum::{body::Body, extract::State};
 use jiff::Timestamp;
+use sqlx::PgConnection;
 use tokio::task::spawn_blocking;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -29,7 +30,6 @@ use self::{
     snapshot::Snapshot,
 };
 use crate::{
-    database::lock_schedule,
     enums::BookingSource,
     error::{ApiError, ApiResult},
     http::{Json, read_body},
@@ -93,8 +93,10 @@ impl Import {
         if let Err(failure) = &outcome
             && !self.is_dry_run
         {
-            let mut tx = state.pool.begin().await?;
-            lock_schedule(&mut tx, self.organization_id).await?;
+            let mut tx = state
+                .schedule_locks
+                .begin_transaction(&[self.organization_id])
+                .await?;
             history::record_run(&mut tx, self, &ImportResult::default(), Some(failure)).await?;
             tx.commit().await?;
         }
@@ -102,20 +104,26 @@ impl Import {
     }
 
     async fn apply_batch(self, state: &AppState, batch: RawBatch) -> ApiResult<ImportResult> {
-        let mut tx = state.pool.begin().await?;
-        if !self.is_dry_run {
-            lock_schedule(&mut tx, self.organization_id).await?;
+        if self.is_dry_run {
+            let mut db = state.pool.acquire().await?;
+            let plan = self.build_plan(&mut db, batch).await?;
+            return plan.result.require_valid_row();
         }
-        let snapshot = Snapshot::load(&mut tx, self.organization_id, &batch).await?;
-        let plan = spawn_blocking(move || Plan::build(batch, self.date_order, &snapshot))
-            .await
-            .map_err(ApiError::internal)??;
-        if !self.is_dry_run {
-            upsert::write_plan(&mut tx, self, &plan).await?;
-            history::record_run(&mut tx, self, &plan.result, None).await?;
-        }
+        let mut tx = state
+            .schedule_locks
+            .begin_transaction(&[self.organization_id])
+            .await?;
+        let plan = self.build_plan(&mut tx, batch).await?;
+        upsert::write_plan(&mut tx, self, &plan).await?;
+        history::record_run(&mut tx, self, &plan.result, None).await?;
         tx.commit().await?;
         plan.result.require_valid_row()
+    }
+
+    async fn build_plan(self, db: &mut PgConnection, batch: RawBatch) -> ApiResult<Plan> {
+        let snapshot = Snapshot::load(db, self.organization_id, &batch).await?;
+        let plan = spawn_blocking(move || Plan::build(batch, self.date_order, &snapshot));
+        Ok(plan.await.map_err(ApiError::internal)??)
     }
 }
 

@@ -21,10 +21,10 @@ use super::{
 use crate::{
     access::OwnerAccess,
     csv_export::{Cell, CsvExport},
-    database::PooledConnection,
     enums::BookingSource,
     error::ApiResult,
     http::{Json, Query},
+    request_connection::RequestConnection,
     state::AppState,
     time_zones::get_local_date,
 };
@@ -171,7 +171,7 @@ pub async fn get_import_template(OwnerAccess(caller, _): OwnerAccess) -> ApiResu
 
 /// Takes the connection to release it, so that a slow upload holds none.
 async fn load_mapping(
-    mut db: PooledConnection,
+    mut db: RequestConnection,
     organization_id: Uuid,
 ) -> ApiResult<Option<RememberedMapping>> {
     let mapping = sqlx::query_scalar!(

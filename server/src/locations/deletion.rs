@@ -1,11 +1,10 @@
 use jiff_sqlx::ToSqlx;
-use sqlx::{Connection, PgConnection};
+use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{Location, load_active_location, publish_location_change};
 use crate::{
     access::{Caller, OwnerAccess},
-    database::lock_schedule,
     error::{ApiError, ApiResult, ErrorCode},
     events::publish_access_change,
     http::{Json, Path},
@@ -15,11 +14,12 @@ use crate::{
 /// shift refers to is archived instead of deleted.
 #[utoipa::path(delete, path = "/locations/{id}", params(("id" = Uuid, Path)), responses((status = OK, body = Location)))]
 pub async fn delete_location(
-    OwnerAccess(caller, mut db): OwnerAccess,
+    OwnerAccess(caller, db): OwnerAccess,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Location>> {
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let mut location = load_active_location(&mut tx, &caller, id).await?;
     require_no_future_shifts(&mut tx, &caller, id).await?;
 

@@ -5,7 +5,7 @@ mod model;
 
 pub use model::{Location, load_active_location, load_location};
 use serde::Deserialize;
-use sqlx::{Connection, PgConnection};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -13,7 +13,6 @@ use uuid::Uuid;
 use self::model::{LocationFilter, find_location, load_locations};
 use crate::{
     access::{Caller, LeadAccess, OwnerAccess},
-    database::lock_schedule,
     error::{ApiError, ApiResult},
     events::{Change, Topic, publish_change},
     http::{Json, Page, PageParams, Path, Query},
@@ -77,13 +76,14 @@ struct NewLocation {
 /// Without `lat` and `lng`, creates a draft.
 #[utoipa::path(post, path = "/locations", request_body = NewLocation, responses((status = OK, body = Location)))]
 async fn create_location(
-    OwnerAccess(caller, mut db): OwnerAccess,
+    OwnerAccess(caller, db): OwnerAccess,
     Json(request): Json<NewLocation>,
 ) -> ApiResult<Json<Location>> {
     validate_pin(request.lat, request.lng)?;
     let id = request.id.unwrap_or_else(Uuid::now_v7);
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     if let Some(location) = find_location(&mut tx, &caller, id).await? {
         return Ok(Json(location));
     }
@@ -123,14 +123,15 @@ struct LocationUpdate {
 /// `lat` and `lng` together place or move the pin. Existing time entries keep their distances.
 #[utoipa::path(patch, path = "/locations/{id}", params(("id" = Uuid, Path)), request_body = LocationUpdate, responses((status = OK, body = Location)))]
 async fn update_location(
-    OwnerAccess(caller, mut db): OwnerAccess,
+    OwnerAccess(caller, db): OwnerAccess,
     Path(id): Path<Uuid>,
     Json(update): Json<LocationUpdate>,
 ) -> ApiResult<Json<Location>> {
     validate_pin(update.lat, update.lng)?;
-    let mut tx = db.begin().await?;
     // An import matches locations by name under this lock.
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     sqlx::query!(
         "UPDATE locations SET
              name = coalesce($3, name),

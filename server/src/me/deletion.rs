@@ -1,28 +1,32 @@
-use axum::http::StatusCode;
-use sqlx::Connection;
+use axum::{extract::State, http::StatusCode};
 
 use crate::{
     access::{Caller, UserAccess},
-    database::lock_schedule,
     error::ApiResult,
     events::publish_access_change,
     members::deactivate_member,
+    state::AppState,
 };
 
 /// Deletes the account: its identifiers, sessions, device tokens and stored coordinates. Each
 /// organization keeps the name, hours and pay as payroll records.
 #[utoipa::path(delete, path = "/me", responses((status = NO_CONTENT)))]
-pub async fn delete_account(UserAccess(user, mut db): UserAccess) -> ApiResult<StatusCode> {
-    let mut tx = db.begin().await?;
-    // The fixed order of the locks prevents a deadlock between two deletions.
+pub async fn delete_account(
+    State(state): State<AppState>,
+    UserAccess(user, mut db): UserAccess,
+) -> ApiResult<StatusCode> {
     let organization_ids = sqlx::query_scalar!(
         "SELECT organization_id FROM members WHERE user_id = $1 AND active ORDER BY organization_id",
         user.id,
     )
-    .fetch_all(&mut *tx)
+    .fetch_all(&mut *db)
     .await?;
+    drop(db);
+    let mut tx = state
+        .schedule_locks
+        .begin_transaction(&organization_ids)
+        .await?;
     for organization_id in organization_ids {
-        lock_schedule(&mut tx, organization_id).await?;
         let caller =
             Caller::load(&mut tx, user.session_id, Some(organization_id), user.now).await?;
         deactivate_member(&mut tx, &caller, caller.member_id).await?;

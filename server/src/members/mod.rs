@@ -10,7 +10,7 @@ pub use deactivation::deactivate_member;
 use jiff_sqlx::ToSqlx;
 pub use model::{Member, load_member, split_name};
 use serde::Deserialize;
-use sqlx::{Connection, PgConnection};
+use sqlx::PgConnection;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
@@ -18,7 +18,6 @@ use uuid::Uuid;
 use self::model::{MemberFilter, load_members};
 use crate::{
     access::{Caller, CrewAccess, LeadAccess, OwnerAccess},
-    database::lock_schedule,
     enums::Role,
     error::{ApiError, ApiResult, ErrorCode},
     events::{Change, Topic, publish_change},
@@ -90,12 +89,13 @@ struct NewMember {
 #[utoipa::path(post, path = "/members", request_body = NewMember, responses((status = OK, body = Member)))]
 async fn invite_member(
     State(state): State<AppState>,
-    OwnerAccess(caller, mut db): OwnerAccess,
+    OwnerAccess(caller, db): OwnerAccess,
     Json(request): Json<NewMember>,
 ) -> ApiResult<Json<Member>> {
     let id = request.id.unwrap_or_else(Uuid::now_v7);
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     if let Some(member) = model::find_member(&mut tx, &caller, id).await? {
         return Ok(Json(member));
     }

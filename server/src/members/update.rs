@@ -1,5 +1,4 @@
 use serde::Deserialize;
-use sqlx::Connection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -10,7 +9,6 @@ use super::{
 };
 use crate::{
     access::TrialExemptAccess,
-    database::lock_schedule,
     enums::Role,
     error::{ApiError, ApiResult, ErrorCode},
     events::{Change, Topic, publish_access_change, publish_change},
@@ -49,7 +47,7 @@ impl MemberUpdate {
 /// Owners only. After the trial, only `{"active": false}` is accepted.
 #[utoipa::path(patch, path = "/members/{id}", params(("id" = Uuid, Path)), request_body = MemberUpdate, responses((status = OK, body = Member)))]
 pub async fn update_member(
-    TrialExemptAccess(caller, mut db): TrialExemptAccess,
+    TrialExemptAccess(caller, db): TrialExemptAccess,
     Path(id): Path<Uuid>,
     Json(update): Json<MemberUpdate>,
 ) -> ApiResult<Json<Member>> {
@@ -63,8 +61,9 @@ pub async fn update_member(
         return Err(ApiError::validation("rateEffectiveAt", reason));
     }
 
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let member = load_member(&mut tx, &caller, id).await?;
     if update.active == Some(true) && !member.has_account && !member.invite_pending {
         let message = format!("member {id} has neither an account nor an invitation");

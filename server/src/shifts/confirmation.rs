@@ -7,7 +7,6 @@ use uuid::Uuid;
 use super::{Shift, describe_change, load_shift, loader::lock_own_shift};
 use crate::{
     access::CrewAccess,
-    database::lock_schedule,
     enums::ShiftStatus,
     error::{ApiError, ApiResult, ErrorCode},
     events::publish_change,
@@ -51,12 +50,13 @@ pub struct DeclineRequest {
 /// Cancels the caller's shift before it starts, and notifies its leads and owners.
 #[utoipa::path(post, path = "/shifts/{id}/decline", params(("id" = Uuid, Path)), request_body = DeclineRequest, responses((status = OK, body = Shift)))]
 pub async fn decline_shift(
-    CrewAccess(caller, mut db): CrewAccess,
+    CrewAccess(caller, db): CrewAccess,
     Path(id): Path<Uuid>,
     Json(request): Json<DeclineRequest>,
 ) -> ApiResult<Json<Shift>> {
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let shift = lock_own_shift(&mut tx, &caller, id).await?;
     if shift.declined_at.is_some() {
         return Ok(Json(shift));
@@ -79,6 +79,7 @@ pub async fn decline_shift(
     .await?;
     notify_shift_change(&mut tx, NotificationKind::ShiftDeclined, &[id], caller.now).await?;
     publish_change(&mut tx, describe_change(&caller, &shift)).await?;
+    let shift = load_shift(&mut tx, &caller, id).await?;
     tx.commit().await?;
-    Ok(Json(load_shift(&mut db, &caller, id).await?))
+    Ok(Json(shift))
 }

@@ -2,7 +2,7 @@ use std::collections::HashMap;
 
 use itertools::Itertools;
 use serde::Serialize;
-use sqlx::{Connection, PgConnection};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -10,7 +10,6 @@ use super::{draft::Draft, model::ProposalConflict, month::MonthRequest, run_bloc
 use crate::{
     access::OwnerAccess,
     assignments::{Assignment, create_shifts},
-    database::lock_schedule,
     enums::ProposalState,
     error::ApiResult,
     events::{Change, Topic, publish_change},
@@ -39,12 +38,13 @@ struct SkippedProposal {
 /// other accepted proposals are deleted and listed.
 #[utoipa::path(post, path = "/staff/proposals/approve", request_body = MonthRequest, responses((status = OK, body = ApprovalResult)))]
 pub async fn approve_proposals(
-    OwnerAccess(caller, mut db): OwnerAccess,
+    OwnerAccess(caller, db): OwnerAccess,
     Json(request): Json<MonthRequest>,
 ) -> ApiResult<Json<ApprovalResult>> {
     let month = request.resolve(&caller)?;
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let draft = Draft::load(&mut tx, &caller, month).await?;
     let (draft, conflicts) = run_blocking(move || {
         let problem = draft.build_problem()?;

@@ -3,7 +3,7 @@
 use jiff_sqlx::ToSqlx;
 use serde::{Deserialize, Serialize};
 use serde_json::json;
-use sqlx::{Connection, PgConnection};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -16,7 +16,6 @@ use super::{
 };
 use crate::{
     access::{Caller, OwnerAccess},
-    database::lock_schedule,
     enums::ProposalState,
     error::{ApiError, ApiResult, ErrorCode},
     events::{Change, Topic, publish_change},
@@ -36,7 +35,7 @@ pub struct ProposalUpdate {
 /// Accepts, rejects, resets or swaps a proposal that is not applied.
 #[utoipa::path(patch, path = "/staff/proposals/{id}", params(("id" = Uuid, Path)), request_body = ProposalUpdate, responses((status = OK, body = StaffProposal)))]
 pub async fn update_proposal(
-    OwnerAccess(caller, mut db): OwnerAccess,
+    OwnerAccess(caller, db): OwnerAccess,
     Path(id): Path<Uuid>,
     Json(update): Json<ProposalUpdate>,
 ) -> ApiResult<Json<StaffProposal>> {
@@ -46,8 +45,9 @@ pub async fn update_proposal(
             "becomes applied only through approval",
         ));
     }
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let mut proposal = load_open_proposal(&mut tx, &caller, id).await?;
     proposal.state = update.state.unwrap_or(proposal.state);
     if let Some(member_id) = update.member_id.filter(|&id| id != proposal.member_id) {
@@ -158,12 +158,13 @@ pub struct AcceptAllResult {
 /// Accepts every undecided proposal of a month.
 #[utoipa::path(post, path = "/staff/proposals/accept", request_body = MonthRequest, responses((status = OK, body = AcceptAllResult)))]
 pub async fn accept_all_proposals(
-    OwnerAccess(caller, mut db): OwnerAccess,
+    OwnerAccess(caller, db): OwnerAccess,
     Json(request): Json<MonthRequest>,
 ) -> ApiResult<Json<AcceptAllResult>> {
     let month = request.resolve(&caller)?;
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let result = sqlx::query!(
         "UPDATE staff_proposals SET state = 'accepted'
          WHERE organization_id = $1 AND month = $2 AND state = 'proposed'",

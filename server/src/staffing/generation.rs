@@ -13,7 +13,6 @@ use super::{
 };
 use crate::{
     access::{Caller, OwnerAccess},
-    database::lock_schedule,
     enums::ProposalState,
     error::{ApiError, ApiResult},
     events::{Change, Topic, publish_change},
@@ -48,8 +47,10 @@ pub async fn generate_proposals(
     drop(db);
     let (proposals, mut draft) = run_blocking(move || Ok((solve_draft(&draft)?, draft))).await?;
 
-    let mut tx = state.pool.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = state
+        .schedule_locks
+        .begin_transaction(&[caller.organization_id])
+        .await?;
     replace_proposals(&mut tx, &caller, &draft.roster.month, &proposals).await?;
     draft.reload_proposals(&mut tx, &caller).await?;
     publish_change(

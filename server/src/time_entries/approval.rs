@@ -1,6 +1,6 @@
 use jiff_sqlx::ToSqlx;
 use serde::{Deserialize, Serialize};
-use sqlx::{Connection, PgConnection};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -8,7 +8,6 @@ use super::guards::{get_editable_roles, lock_editable_entry, require_version};
 use crate::{
     access::{Caller, LeadAccess},
     audit::{AuditAction, AuditChange, record_changes},
-    database::lock_schedule,
     enums::Role,
     error::{ApiError, ApiResult, ErrorCode},
     events::{Change, Topic, publish_change},
@@ -26,11 +25,13 @@ pub struct TimeEntryApproval {
 /// Approves a closed entry. Repeating the request changes nothing.
 #[utoipa::path(post, path = "/time-entries/{id}/approve", params(("id" = Uuid, Path)), request_body = TimeEntryApproval, responses((status = OK, body = TimeEntry)))]
 pub async fn approve_time_entry(
-    LeadAccess(caller, mut db): LeadAccess,
+    LeadAccess(caller, db): LeadAccess,
     Path(id): Path<Uuid>,
     Json(approval): Json<TimeEntryApproval>,
 ) -> ApiResult<Json<TimeEntry>> {
-    let mut tx = db.begin().await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let (shift, mut entry) = lock_editable_entry(&mut tx, &caller, id).await?;
     if let Some(version) = approval.version {
         require_version(&entry, version)?;
@@ -66,12 +67,13 @@ pub struct BulkApprovalResult {
 /// those that the caller may not approve.
 #[utoipa::path(post, path = "/timesheets/approve", params(DateRangeParams), responses((status = OK, body = BulkApprovalResult)))]
 pub async fn approve_unflagged_entries(
-    LeadAccess(caller, mut db): LeadAccess,
+    LeadAccess(caller, db): LeadAccess,
     Query(range): Query<DateRangeParams>,
 ) -> ApiResult<Json<BulkApprovalResult>> {
     let range = range.validate()?;
-    let mut tx = db.begin().await?;
-    lock_schedule(&mut tx, caller.organization_id).await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     // Taken before the update, so that the periods which it sees as unlocked stay unlocked.
     sqlx::query!(
         "SELECT FROM pg_advisory_xact_lock_shared(get_payroll_lock_key($1))",

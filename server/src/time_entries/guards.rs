@@ -7,9 +7,9 @@ use uuid::Uuid;
 
 use crate::{
     access::Caller,
-    database::lock_schedule,
     enums::Role,
     error::{ApiError, ApiResult, ErrorCode},
+    schedule_lock::ScheduleTransaction,
     shifts::{Shift, TimeEntry, load_shift},
 };
 
@@ -30,11 +30,10 @@ pub fn get_editable_roles(role: Role) -> &'static [Role] {
 /// The schedule lock excludes a change of the shift or of the rate. The member and then the shift
 /// are locked in the same order as at a check-in and a check-out.
 pub async fn lock_editable_shift(
-    db: &mut PgConnection,
+    tx: &mut ScheduleTransaction,
     caller: &Caller,
     shift_id: Uuid,
 ) -> ApiResult<Shift> {
-    lock_schedule(db, caller.organization_id).await?;
     let member_role = sqlx::query_scalar!(
         "SELECT role FROM members
          WHERE organization_id = $1 AND id = (SELECT member_id FROM shifts WHERE id = $2)
@@ -42,17 +41,17 @@ pub async fn lock_editable_shift(
         caller.organization_id,
         shift_id,
     )
-    .fetch_optional(&mut *db)
+    .fetch_optional(&mut **tx)
     .await?
     .ok_or_else(|| ApiError::not_found("shift", shift_id))?;
     sqlx::query!(
         "SELECT FROM shifts WHERE id = $1 FOR NO KEY UPDATE",
         shift_id
     )
-    .execute(&mut *db)
+    .execute(&mut **tx)
     .await?;
 
-    let shift = load_shift(db, caller, shift_id).await?;
+    let shift = load_shift(tx, caller, shift_id).await?;
     if !get_editable_roles(caller.role).contains(&member_role) {
         let message = "only an owner can write the time entry of a lead or an owner";
         return Err(ApiError::new(ErrorCode::Forbidden, message));
@@ -62,7 +61,7 @@ pub async fn lock_editable_shift(
 
 /// As [`lock_editable_shift`], for an existing entry. Also refuses one in a locked pay period.
 pub async fn lock_editable_entry(
-    db: &mut PgConnection,
+    tx: &mut ScheduleTransaction,
     caller: &Caller,
     entry_id: Uuid,
 ) -> ApiResult<(Shift, TimeEntry)> {
@@ -72,12 +71,12 @@ pub async fn lock_editable_entry(
         caller.organization_id,
         entry_id,
     )
-    .fetch_optional(&mut *db)
+    .fetch_optional(&mut **tx)
     .await?
     .ok_or_else(create_error)?;
-    let mut shift = lock_editable_shift(db, caller, shift_id).await?;
+    let mut shift = lock_editable_shift(tx, caller, shift_id).await?;
     let entry = shift.time_entry.take().ok_or_else(create_error)?;
-    require_unlocked_date(db, caller, entry.accounting_date).await?;
+    require_unlocked_date(tx, caller, entry.accounting_date).await?;
     Ok((shift, entry))
 }
 

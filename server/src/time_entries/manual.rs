@@ -4,7 +4,7 @@ use jiff::Timestamp;
 use jiff_sqlx::ToSqlx;
 use serde::Deserialize;
 use serde_json::{Value, json};
-use sqlx::{Connection, PgConnection};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -45,7 +45,7 @@ pub struct NewTimeEntry {
 /// Creates the entry of a member who could not check in. It is flagged `edited`.
 #[utoipa::path(post, path = "/time-entries", request_body = NewTimeEntry, responses((status = OK, body = TimeEntry)))]
 pub async fn create_time_entry(
-    LeadAccess(caller, mut db): LeadAccess,
+    LeadAccess(caller, db): LeadAccess,
     Json(request): Json<NewTimeEntry>,
 ) -> ApiResult<Json<TimeEntry>> {
     let id = request.id.unwrap_or_else(Uuid::now_v7);
@@ -53,7 +53,9 @@ pub async fn create_time_entry(
     let check_out_at = request.check_out_at.map(Timestamp::from);
     let accounting_date = get_local_date(check_in_at, &caller.time_zone);
 
-    let mut tx = db.begin().await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let mut shift = lock_editable_shift(&mut tx, &caller, request.shift_id).await?;
     match shift.time_entry.take() {
         Some(entry) if entry.id == id => return Ok(Json(entry)),
@@ -108,11 +110,13 @@ pub struct TimeEntryUpdate {
 /// Changes the times, recomputes the flags and the shift's status, and clears the approval.
 #[utoipa::path(patch, path = "/time-entries/{id}", params(("id" = Uuid, Path)), request_body = TimeEntryUpdate, responses((status = OK, body = TimeEntry)))]
 pub async fn update_time_entry(
-    LeadAccess(caller, mut db): LeadAccess,
+    LeadAccess(caller, db): LeadAccess,
     Path(id): Path<Uuid>,
     Json(update): Json<TimeEntryUpdate>,
 ) -> ApiResult<Json<TimeEntry>> {
-    let mut tx = db.begin().await?;
+    let mut tx = db
+        .begin_schedule_transaction(caller.organization_id)
+        .await?;
     let (shift, previous) = lock_editable_entry(&mut tx, &caller, id).await?;
     require_version(&previous, update.version)?;
     let note = require_note(update.note.as_ref())?;

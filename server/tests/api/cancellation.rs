@@ -1,7 +1,7 @@
 //! A request that ends in mid-transaction must return a clean connection to the pool.
 
 use serde_json::json;
-use sqlx::{Connection, PgConnection};
+use sqlx::Connection;
 use tokio::{
     io::{AsyncReadExt, AsyncWriteExt},
     net::TcpStream,
@@ -10,44 +10,7 @@ use tokio::{
 use crate::support::*;
 
 /// Blocks `PATCH /locations/{id}` after it has taken the schedule lock.
-async fn lock_locations(app: &TestApp) -> PgConnection {
-    let mut blocker = PgConnection::connect(&app.database.url).await.unwrap();
-    sqlx::raw_sql("BEGIN; SELECT FROM locations FOR UPDATE")
-        .execute(&mut blocker)
-        .await
-        .unwrap();
-    blocker
-}
-
-/// A connection outside the pool, so that the test cannot reset the one that it inspects.
-struct Monitor(PgConnection);
-
-impl Monitor {
-    async fn connect(app: &TestApp) -> Self {
-        Self(PgConnection::connect(&app.database.url).await.unwrap())
-    }
-
-    async fn wait_for_row(&mut self, sql: &'static str) {
-        wait_until(sql, async || {
-            sqlx::query(sql)
-                .fetch_optional(&mut self.0)
-                .await
-                .unwrap()
-                .is_some()
-        })
-        .await;
-    }
-
-    async fn wait_until_no_transaction_is_open(&mut self) {
-        self.wait_for_row(
-            "SELECT WHERE NOT EXISTS (
-                SELECT FROM pg_locks JOIN pg_stat_activity USING (pid)
-                WHERE datname = current_database() AND backend_type = 'client backend'
-                    AND pid <> pg_backend_pid())",
-        )
-        .await;
-    }
-}
+const LOCK_LOCATIONS: &str = "SELECT FROM locations FOR UPDATE";
 
 #[tokio::test]
 async fn a_disconnect_rolls_back_and_releases_the_locks() {
@@ -58,7 +21,7 @@ async fn a_disconnect_rolls_back_and_releases_the_locks() {
         company.create_location("Harbor Loft").await
     );
     let mut monitor = Monitor::connect(&app).await;
-    let blocker = lock_locations(&app).await;
+    let blocker = hold_locks(&app, LOCK_LOCATIONS).await;
     let (token, body) = (
         company.owner.token.as_ref().unwrap(),
         r#"{"name":"Old Mill"}"#,
@@ -72,9 +35,7 @@ async fn a_disconnect_rolls_back_and_releases_the_locks() {
         .await
         .unwrap();
     socket.write_all(request.as_bytes()).await.unwrap();
-    monitor
-        .wait_for_row("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'")
-        .await;
+    monitor.wait_for_blocked_connections(1).await;
 
     socket.shutdown().await.unwrap();
     // The server closes its side when it has dropped the handler, as it does at the request timeout.
@@ -97,7 +58,7 @@ async fn a_cancelled_statement_reports_503_and_releases_the_locks() {
         company.create_location("Harbor Loft").await
     );
     let mut monitor = Monitor::connect(&app).await;
-    let blocker = lock_locations(&app).await;
+    let blocker = hold_locks(&app, LOCK_LOCATIONS).await;
 
     // PostgreSQL reports this with the SQLSTATE of a statement timeout.
     let (response, ()) = tokio::join!(

@@ -10,6 +10,7 @@ mod availability;
 mod bookings;
 mod calendar;
 mod cancellation;
+mod contention;
 mod imports;
 mod invites;
 mod limits;

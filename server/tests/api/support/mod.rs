@@ -5,6 +5,7 @@ mod client;
 mod company;
 mod database;
 mod events;
+mod monitor;
 mod polling;
 mod smtp;
 
@@ -13,5 +14,6 @@ pub use client::*;
 pub use company::*;
 pub use database::*;
 pub use events::*;
+pub use monitor::*;
 pub use polling::*;
 pub use smtp::*;
