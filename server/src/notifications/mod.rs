@@ -44,6 +44,7 @@ pub async fn create_reminders(db: &mut PgConnection, now: Timestamp) -> ApiResul
          WHERE id IN (
              SELECT id FROM shifts
              WHERE status = 'scheduled' AND reminded_at IS NULL AND starts_at > $1 AND starts_at <= $2
+               AND try_lock_recipient(member_id)
              FOR NO KEY UPDATE SKIP LOCKED
          )
          RETURNING id",

@@ -43,6 +43,7 @@ pub async fn flag_missing_checkouts(db: &mut PgConnection, now: Timestamp) -> Ap
              SELECT shifts.id, shifts.organization_id, shifts.location_id
              FROM time_entries JOIN shifts ON shifts.id = time_entries.shift_id
              WHERE check_out_at IS NULL AND 'missing_checkout' <> ALL(flags) AND ends_at <= $1
+               AND try_lock_recipient(shifts.member_id)
              FOR NO KEY UPDATE SKIP LOCKED
          )
          UPDATE time_entries SET flags = array_append(flags, 'missing_checkout')

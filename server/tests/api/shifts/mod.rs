@@ -4,6 +4,7 @@ mod check_out;
 mod concurrency;
 mod confirmation;
 mod events;
+mod job_deadlocks;
 mod jobs;
 mod schedule;
 
