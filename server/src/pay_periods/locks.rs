@@ -1,6 +1,6 @@
 //! Locking and unlocking a pay period, and the audit history of both.
 
-use jiff_sqlx::{Timestamp, ToSqlx};
+use jiff_sqlx::{Date, Timestamp, ToSqlx};
 use serde::{Deserialize, Serialize};
 use serde_json::json;
 use sqlx::{Connection, PgConnection};
@@ -163,18 +163,32 @@ async fn store_overtime(
     period_id: Uuid,
     ledger: &Ledger,
 ) -> sqlx::Result<()> {
-    let (member_ids, dates, overtime_minutes): (Vec<_>, Vec<_>, Vec<_>) = ledger
+    let (member_ids, accounting_dates, deferred_from_dates, overtime_minutes): (
+        Vec<_>,
+        Vec<_>,
+        Vec<_>,
+        Vec<_>,
+    ) = ledger
         .days
         .iter()
         .filter(|day| day.overtime_minutes > 0)
-        .map(|day| (day.member_id, day.date.to_sqlx(), day.overtime_minutes))
+        .map(|day| {
+            (
+                day.member_id,
+                day.accounting_date.to_sqlx(),
+                day.deferred_from_date.map(ToSqlx::to_sqlx),
+                day.overtime_minutes,
+            )
+        })
         .collect();
     sqlx::query!(
-        "INSERT INTO locked_overtime (pay_period_id, member_id, accounting_date, overtime_minutes)
-         SELECT $1, * FROM unnest($2::uuid[], $3::date[], $4::bigint[])",
+        "INSERT INTO locked_overtime
+             (pay_period_id, member_id, accounting_date, deferred_from_date, overtime_minutes)
+         SELECT $1, * FROM unnest($2::uuid[], $3::date[], $4::date[], $5::bigint[])",
         period_id,
         &member_ids,
-        &dates,
+        &accounting_dates,
+        &deferred_from_dates as &[Option<Date>],
         &overtime_minutes,
     )
     .execute(db)

@@ -114,10 +114,11 @@ async fn load_payroll(
 }
 
 fn list_workweeks(rule: OvertimeRule, member_days: &[MemberDay]) -> Vec<PayrollWorkweek> {
+    let get_workweek = |day: &MemberDay| rule.get_workweek(day.accounting_date);
     member_days
-        .chunk_by(|first, second| rule.share_workweek(first, second))
+        .chunk_by(|first, second| get_workweek(first) == get_workweek(second))
         .map(|days| {
-            let workweek = rule.get_workweek(days[0].date);
+            let workweek = get_workweek(&days[0]);
             let totals = PayrollTotals::from_days(days);
             PayrollWorkweek {
                 start_date: workweek.from,

@@ -22,13 +22,13 @@ impl OvertimeRule {
         }
     }
 
-    pub fn share_workweek(self, first: &MemberDay, second: &MemberDay) -> bool {
+    fn share_workweek(self, first: &MemberDay, second: &MemberDay) -> bool {
         first.member_id == second.member_id
-            && self.get_workweek(first.date) == self.get_workweek(second.date)
+            && self.get_workweek(first.get_work_date()) == self.get_workweek(second.get_work_date())
     }
 
     /// Sets `overtime_minutes` of the unlocked days. `days` holds whole workweeks, sorted by
-    /// member and date.
+    /// member and work date.
     ///
     /// A locked day keeps its split, so its regular minutes count first. Time that is added before
     /// a locked day of the same workweek then carries the overtime that it causes.
@@ -68,8 +68,8 @@ mod tests {
         let mut days: Vec<_> = MONDAY
             .series(1.day())
             .zip(daily_minutes)
-            .map(|(date, &actual_minutes)| MemberDay {
-                date,
+            .map(|(accounting_date, &actual_minutes)| MemberDay {
+                accounting_date,
                 actual_minutes,
                 ..MemberDay::default()
             })

@@ -132,7 +132,8 @@ pub async fn update_time_entry(
     }
     // A check-in on a day that was already locked belongs to a later date, and keeps that date.
     let local_date = get_local_date(check_in_at, &caller.time_zone);
-    let accounting_date = if local_date == get_local_date(previous.check_in_at, &caller.time_zone) {
+    let is_same_date = local_date == get_local_date(previous.check_in_at, &caller.time_zone);
+    let accounting_date = if is_same_date {
         previous.accounting_date
     } else {
         require_unlocked_date(&mut tx, &caller, local_date).await?;
@@ -144,6 +145,7 @@ pub async fn update_time_entry(
     sqlx::query!(
         "UPDATE time_entries SET
              check_in_at = $2, check_out_at = $3, flags = $4, edited_by = $5, accounting_date = $6,
+             deferred_from_date = CASE WHEN $7 THEN deferred_from_date END,
              hourly_rate_minor = CASE WHEN check_in_at = $2 THEN hourly_rate_minor
                                       ELSE coalesce(get_hourly_rate(member_id, $2), 0) END,
              approved = false, version = version + 1
@@ -154,6 +156,7 @@ pub async fn update_time_entry(
         compute_edited_flags(&shift, check_in_at, check_out_at, &previous.flags) as Vec<FlagKind>,
         caller.member_id,
         accounting_date.to_sqlx(),
+        is_same_date,
     )
     .execute(&mut *tx)
     .await?;

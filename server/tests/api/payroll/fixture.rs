@@ -155,6 +155,12 @@ impl<'a> Fixture<'a> {
             .expect_success()
     }
 
+    /// Returns the regular and the overtime hours of the period that contains `date`.
+    pub async fn get_hours(&self, date: &str) -> [i64; 2] {
+        let totals = &self.get_payroll(date).await["totals"];
+        ["regularMinutes", "overtimeMinutes"].map(|name| totals[name].as_i64().unwrap() / 60)
+    }
+
     pub async fn lock_period(&self, date: &str) -> Response {
         let path = self.find_period_path(date).await;
         self.owner.post(&format!("{path}/lock"), json!({})).await

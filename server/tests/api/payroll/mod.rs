@@ -1,6 +1,7 @@
 //! Pay periods, payroll and reports.
 
 mod agreement;
+mod deferred_overtime;
 mod exports;
 mod fixture;
 mod lock_races;

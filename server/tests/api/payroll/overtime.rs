@@ -29,19 +29,13 @@ async fn create_split_workweek(app: &TestApp) -> (Fixture<'_>, Value) {
     (fixture, entry)
 }
 
-/// Returns the regular and the overtime hours of the period that contains `date`.
-async fn get_hours(fixture: &Fixture<'_>, date: &str) -> [i64; 2] {
-    let totals = &fixture.get_payroll(date).await["totals"];
-    ["regularMinutes", "overtimeMinutes"].map(|name| totals[name].as_i64().unwrap() / 60)
-}
-
 #[tokio::test]
 async fn workweek_across_two_periods_counts_the_hours_of_both() {
     let app = TestApp::start().await;
     let (fixture, _) = create_split_workweek(&app).await;
 
-    assert_eq!(get_hours(&fixture, FIRST_PERIOD).await, [24, 0]);
-    assert_eq!(get_hours(&fixture, SECOND_PERIOD).await, [16, 4]);
+    assert_eq!(fixture.get_hours(FIRST_PERIOD).await, [24, 0]);
+    assert_eq!(fixture.get_hours(SECOND_PERIOD).await, [16, 4]);
 }
 
 #[tokio::test]
@@ -70,7 +64,7 @@ async fn each_member_has_their_own_threshold() {
         .record_member_work(&fixture.owner, "2027-06-20 08:00", "2027-06-20 18:00")
         .await;
 
-    assert_eq!(get_hours(&fixture, SECOND_PERIOD).await, [26, 4]);
+    assert_eq!(fixture.get_hours(SECOND_PERIOD).await, [26, 4]);
 }
 
 #[tokio::test]
@@ -93,8 +87,8 @@ async fn threshold_is_a_setting() {
         .update_organization(json!({ "overtimeThresholdMinutes": 20 * 60 }))
         .await;
 
-    assert_eq!(get_hours(&fixture, FIRST_PERIOD).await, [20, 4]);
-    assert_eq!(get_hours(&fixture, SECOND_PERIOD).await, [0, 20]);
+    assert_eq!(fixture.get_hours(FIRST_PERIOD).await, [20, 4]);
+    assert_eq!(fixture.get_hours(SECOND_PERIOD).await, [0, 20]);
 }
 
 #[tokio::test]
@@ -106,7 +100,7 @@ async fn first_day_of_the_workweek_is_a_setting() {
         .update_organization(json!({ "workweekStartDay": 7 }))
         .await;
 
-    assert_eq!(get_hours(&fixture, SECOND_PERIOD).await, [20, 0]);
+    assert_eq!(fixture.get_hours(SECOND_PERIOD).await, [20, 0]);
 }
 
 #[tokio::test]
@@ -135,8 +129,8 @@ async fn hours_added_before_a_locked_period_carry_the_overtime_that_they_cause()
         .await
         .expect_success();
 
-    assert_eq!(get_hours(&fixture, FIRST_PERIOD).await, [24, 3]);
-    assert_eq!(get_hours(&fixture, SECOND_PERIOD).await, [16, 4]);
+    assert_eq!(fixture.get_hours(FIRST_PERIOD).await, [24, 3]);
+    assert_eq!(fixture.get_hours(SECOND_PERIOD).await, [16, 4]);
 }
 
 #[tokio::test]
@@ -154,5 +148,5 @@ async fn unlock_recomputes_overtime_with_the_current_settings() {
         .expect_success();
     fixture.lock_period(SECOND_PERIOD).await.expect_success();
 
-    assert_eq!(get_hours(&fixture, SECOND_PERIOD).await, [18, 2]);
+    assert_eq!(fixture.get_hours(SECOND_PERIOD).await, [18, 2]);
 }
