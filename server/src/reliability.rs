@@ -27,25 +27,31 @@ impl ReliabilityCounts {
     }
 }
 
-/// A member without history has no key in the result.
+/// Returns the counts by member id.
 pub async fn load_counts(
     db: &mut PgConnection,
     member_ids: &[Uuid],
     now: Timestamp,
 ) -> sqlx::Result<HashMap<Uuid, ReliabilityCounts>> {
     let rows = sqlx::query!(
-        r#"SELECT shifts.member_id,
-                  count(*) FILTER (WHERE check_in_at <= starts_at + make_interval(secs => $4)) AS "on_time_count!",
-                  count(*) FILTER (WHERE check_in_at > starts_at + make_interval(secs => $4)) AS "late_count!",
-                  count(*) FILTER (WHERE check_in_at IS NULL) AS "no_show_count!"
-           FROM shifts
-           -- LIMIT keeps this a lookup. A join could read the entries of all time.
-           LEFT JOIN LATERAL (
-               SELECT check_in_at FROM time_entries WHERE shift_id = shifts.id LIMIT 1
-           ) AS entry ON true
-           WHERE shifts.member_id = ANY($1) AND starts_at >= $2
-             AND status <> 'cancelled' AND (status = 'done' OR ends_at <= $3)
-           GROUP BY shifts.member_id"#,
+        r#"SELECT member.id AS "member_id!", shift_count AS "shift_count!", late_count AS "late_count!",
+                  no_show_count AS "no_show_count!"
+           FROM unnest($1::uuid[]) AS member (id)
+           CROSS JOIN LATERAL (
+               -- One range scan for each member replaces a lookup for each shift. A late check-in
+               -- follows the start of its shift, so the range contains it.
+               WITH entry AS MATERIALIZED (
+                   SELECT shift_id, check_in_at FROM time_entries
+                   WHERE member_id = member.id AND check_in_at >= $2
+               )
+               SELECT count(*) AS shift_count,
+                      count(*) FILTER (WHERE check_in_at > starts_at + make_interval(secs => $4)) AS late_count,
+                      -- Only these statuses have no entry.
+                      count(*) FILTER (WHERE status IN ('scheduled', 'no_show')) AS no_show_count
+               FROM shifts LEFT JOIN entry ON entry.shift_id = shifts.id
+               WHERE member_id = member.id AND starts_at >= $2
+                 AND status <> 'cancelled' AND (status = 'done' OR ends_at <= $3)
+           ) AS counts"#,
         member_ids,
         (now - RELIABILITY_WINDOW).to_sqlx(),
         now.to_sqlx(),
@@ -55,7 +61,7 @@ pub async fn load_counts(
     .await?;
     let counts = rows.into_iter().map(|row| {
         let counts = ReliabilityCounts {
-            on_time_count: row.on_time_count,
+            on_time_count: row.shift_count - row.late_count - row.no_show_count,
             late_count: row.late_count,
             no_show_count: row.no_show_count,
         };

@@ -44,7 +44,12 @@ pub fn build_problem(roster: &Roster, vacancies: &[Vacancy]) -> ApiResult<Proble
                 .collect(),
         });
     }
-    mark_available_members(roster, &mut events)?;
+    let slot_span = (vacancies.iter())
+        .map(|vacancy| vacancy.slot.starts_at..vacancy.slot.ends_at)
+        .reduce(|span, times| span.start.min(times.start)..span.end.max(times.end));
+    if let Some(slot_span) = slot_span {
+        mark_available_members(roster, &slot_span, &mut events)?;
+    }
     Ok(Problem {
         locations: roster
             .locations
@@ -76,15 +81,19 @@ fn convert_member(
 }
 
 /// Rules are local times at the event's location, so they are expanded once for each zone.
-fn mark_available_members(roster: &Roster, events: &mut [Event]) -> ApiResult<()> {
+/// `slot_span` contains every event.
+fn mark_available_members(
+    roster: &Roster,
+    slot_span: &Range<Timestamp>,
+    events: &mut [Event],
+) -> ApiResult<()> {
     let events_by_zone = (events.iter_mut())
         .sorted_by_key(|event| event.slot.interval.start)
         .into_group_map_by(|event| &roster.locations[event.slot.location_index].timezone);
     for (zone_name, mut events) in events_by_zone {
         let time_zone = get_time_zone(zone_name)?;
         for (member_index, member) in roster.members.iter().enumerate() {
-            let ranges =
-                AvailableIntervals::compute(&member.rules, &time_zone, roster.window.clone())?;
+            let ranges = AvailableIntervals::compute(&member.rules, &time_zone, slot_span.clone())?;
             for Interval { start, end } in ranges.as_slice().iter().map(convert_interval) {
                 let first_index = events.partition_point(|event| event.slot.interval.start < start);
                 (events[first_index..].iter_mut())

@@ -25,8 +25,6 @@ pub struct Roster {
     /// The active members by name. This order breaks ties in rank.
     pub members: Vec<RosterMember>,
     pub locations: Vec<RosterLocation>,
-    /// Contains the month and every slot.
-    pub window: Range<Timestamp>,
 }
 
 pub struct RosterMember {
@@ -57,6 +55,7 @@ impl Roster {
         month: Month,
         slots: &[Slot],
     ) -> sqlx::Result<Self> {
+        // Contains the month and every slot.
         let window = slots.iter().fold(month.instants.clone(), |window, slot| {
             window.start.min(slot.starts_at)..window.end.max(slot.ends_at)
         });
@@ -71,7 +70,6 @@ impl Roster {
             month,
             members,
             locations,
-            window,
         })
     }
 

@@ -1,7 +1,9 @@
+use crewpin_server::reliability::load_counts;
 use serde_json::{Value, json};
+use sqlx::PgConnection;
 
 use super::scenario::{MONDAY, SHIFT_END, SHIFT_START, Scenario, collect_field, edit_check_in};
-use crate::support::{Client, TestApp};
+use crate::support::{Client, TestApp, parse_local};
 
 async fn get_record(client: &Client, member_id: &str, query: &str) -> Value {
     client
@@ -186,4 +188,42 @@ async fn lead_gets_only_the_shifts_at_their_locations() {
         collect_field(&record, "locationName"),
         json!(["Ridge Barn"])
     );
+}
+
+#[tokio::test]
+async fn check_in_before_the_90_days_is_on_time_for_a_shift_within_them() {
+    let app = TestApp::start().await;
+    let scenario = Scenario::create_with_times(&app, "2027-06-12 18:00", "2027-06-12 22:00").await;
+    scenario.work("2027-06-12 17:40", "2027-06-12 22:00").await;
+    let member_id = scenario.crew.id.parse().unwrap();
+    let mut db = app.state.pool.acquire().await.unwrap();
+
+    let counts = load_counts(&mut db, &[member_id], parse_local("2027-09-10 17:50")).await;
+
+    assert_eq!(counts.unwrap()[&member_id].compute_score(), Some(100.0));
+}
+
+#[tokio::test]
+async fn counts_scan_the_entries_once_for_each_member() {
+    let app = TestApp::start().await;
+    let scenario = Scenario::create(&app).await;
+    work_four_shifts(&scenario).await;
+    let member_ids = [scenario.crew.id.parse().unwrap()];
+    let mut tx = app.state.pool.begin().await.unwrap();
+    let initial_scan_count = count_entry_scans(&mut tx).await;
+
+    load_counts(&mut tx, &member_ids, app.state.now())
+        .await
+        .unwrap();
+
+    assert_eq!(count_entry_scans(&mut tx).await - initial_scan_count, 1);
+}
+
+async fn count_entry_scans(db: &mut PgConnection) -> i64 {
+    sqlx::query_scalar(
+        "SELECT seq_scan + idx_scan FROM pg_stat_xact_user_tables WHERE relname = 'time_entries'",
+    )
+    .fetch_one(db)
+    .await
+    .unwrap()
 }
