@@ -123,7 +123,7 @@ impl Import {
     async fn build_plan(self, db: &mut PgConnection, batch: RawBatch) -> ApiResult<Plan> {
         let snapshot = Snapshot::load(db, self.organization_id, &batch).await?;
         let plan = spawn_blocking(move || Plan::build(batch, self.date_order, &snapshot));
-        Ok(plan.await.map_err(ApiError::internal)??)
+        plan.await.map_err(ApiError::internal)?
     }
 }
 
