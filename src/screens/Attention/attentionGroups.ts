@@ -6,6 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { StatusTone } from '@/assets/theme';
 import type { IconComponent } from '@/components';
 import type { Schema } from '@/data';
+import { getEventTitle } from '@/screens/shared';
 import { formatCount } from '@/utils';
 
 export type AttentionItem = Schema<'AttentionItem'>;
@@ -24,14 +25,13 @@ export interface GroupDefinition {
 }
 
 function formatMemberAndEvent(item: AttentionItem): string {
-  return `${item.memberName ?? ''} · ${item.clientName ?? item.locationName}`;
+  return `${item.memberName ?? ''} · ${getEventTitle(item)}`;
 }
 
 /** Ordered by how soon each becomes a problem on site. */
 export const GROUP_DEFINITIONS: GroupDefinition[] = [
   {
-    formatItemTitle: (item) =>
-      `${item.clientName ?? item.locationName} needs ${item.count}`,
+    formatItemTitle: (item) => `${getEventTitle(item)} needs ${item.count}`,
     formatTitle: (count) => `${formatCount(count, 'seat')} to fill`,
     hint: 'Choose an event to find cover.',
     icon: UserPlus,

@@ -1,10 +1,18 @@
 import type { Schema } from '@/data';
 
+/** A shift without a booking has no `clientName`, and is named after its location. */
+export function getEventTitle({
+  clientName,
+  locationName,
+}: Pick<Schema<'TimesheetRow'>, 'clientName' | 'locationName'>): string {
+  return clientName ?? locationName;
+}
+
 export function getShiftTitle({
   clientName,
   location,
 }: Schema<'Shift'>): string {
-  return clientName ?? location.name;
+  return getEventTitle({ clientName, locationName: location.name });
 }
 
 /** Formats "Harbor Loft, 18 Pier Street". */

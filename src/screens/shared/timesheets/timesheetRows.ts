@@ -9,12 +9,6 @@ const DURATION_FLAGS = new Set<Schema<'FlagKind'>>([
   'over_hours',
 ]);
 
-export function getEventTitle(
-  row: Pick<TimesheetRow, 'clientName' | 'locationName'>,
-): string {
-  return row.clientName ?? row.locationName;
-}
-
 /** Formats "6:00 – 10:30 PM", or "In at 6:00 PM" for an open entry. */
 export function formatEntryTimes(
   { checkInAt, checkOutAt }: { checkInAt: string; checkOutAt: null | string },
