@@ -25,7 +25,7 @@ enum TimesheetFilter {
     All,
     /// Entries with a flag, and no-shows.
     Flagged,
-    /// Closed entries that are not approved.
+    /// Closed entries that are not approved. A lead gets only those of crew.
     Unapproved,
 }
 
@@ -54,6 +54,7 @@ pub struct Timesheet {
 struct TimesheetTotals {
     row_count: i64,
     flagged_count: i64,
+    /// Closed entries that are not approved. In `GET /timesheets`, a lead counts only those of crew.
     unapproved_count: i64,
     /// The number of entries that `POST /timesheets/approve` would approve for the caller.
     approvable_count: i64,
@@ -105,7 +106,7 @@ async fn load_timesheet(
     filter: TimesheetFilter,
     page: &PageParams,
 ) -> ApiResult<Timesheet> {
-    let shift_ids = list_shift_ids(db, selection, filter, page).await?;
+    let shift_ids = list_shift_ids(db, caller, selection, filter, page).await?;
     Ok(Timesheet {
         items: load_rows(db, caller, &shift_ids.items).await?,
         next_cursor: shift_ids.next_cursor,
@@ -125,6 +126,7 @@ struct RowCursor {
 
 async fn list_shift_ids(
     db: &mut PgConnection,
+    caller: &Caller,
     selection: &RowSelection<'_>,
     filter: TimesheetFilter,
     page: &PageParams,
@@ -142,7 +144,7 @@ async fn list_shift_ids(
                LEFT JOIN LATERAL (
                    SELECT starts_at FROM bookings WHERE id = listed.booking_id LIMIT 1
                ) AS booking ON true
-               WHERE (is_flagged OR NOT $10) AND (is_unapproved OR NOT $11)
+               WHERE (is_flagged OR NOT $10) AND ((is_unapproved AND members.role = ANY($17)) OR NOT $11)
            ) AS keys
            WHERE $12::timestamptz IS NULL OR (event_starts_at, event_id) < ($12, $13)
               OR (event_id = $13 AND (lower(display_name), shift_id) > (lower($14), $15))
@@ -164,6 +166,7 @@ async fn list_shift_ids(
         cursor.map(|cursor| cursor.member_name.as_str()),
         cursor.map(|cursor| cursor.shift_id),
         page.get_fetch_limit(),
+        get_editable_roles(caller.role) as &[Role],
     )
     .fetch_all(db)
     .await?;
@@ -187,7 +190,11 @@ async fn load_totals(
         TimesheetTotals,
         r#"SELECT count(*) AS "row_count!",
                   count(*) FILTER (WHERE is_flagged) AS "flagged_count!",
-                  count(*) FILTER (WHERE is_unapproved) AS "unapproved_count!",
+                  count(*) FILTER (
+                      WHERE is_unapproved
+                        AND (member_id = $3
+                             OR member_id IN (SELECT id FROM members WHERE organization_id = $1 AND role = ANY($10)))
+                  ) AS "unapproved_count!",
                   count(*) FILTER (
                       WHERE is_unapproved AND NOT is_flagged
                         AND member_id IN (SELECT id FROM members WHERE organization_id = $1 AND role = ANY($10))

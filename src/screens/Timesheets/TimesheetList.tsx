@@ -119,6 +119,8 @@ function EmptyTimesheet({
   filter,
   onChooseRange,
 }: Omit<Props, 'query'>): ReactElement {
+  const { role } = useMembership();
+
   switch (filter) {
     case 'all': {
       return (
@@ -144,7 +146,11 @@ function EmptyTimesheet({
       return (
         <EmptyState
           icon={CheckCheck}
-          message="Every finished shift on these dates is approved."
+          message={
+            role === 'owner'
+              ? 'Every finished shift on these dates is approved.'
+              : 'Your crew’s finished shifts on these dates are approved. An owner approves the hours of leads.'
+          }
           title="Nothing to approve"
           tone="positive"
         />

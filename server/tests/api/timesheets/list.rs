@@ -257,6 +257,23 @@ async fn lead_can_edit_crew_rows_but_not_their_own() {
 }
 
 #[tokio::test]
+async fn lead_has_only_crew_rows_to_approve() {
+    let app = TestApp::start().await;
+    let scenario = Scenario::create(&app).await;
+    let lead = scenario.company.add_lead("Priya Nair", None).await;
+    scenario.add_worker(&lead).await;
+    scenario.work_on_time().await;
+
+    let timesheet = get_timesheet(&lead, &format!("{PERIOD}&filter=unapproved")).await;
+
+    assert_eq!(
+        collect_field(&timesheet, "memberName"),
+        json!(["Maya Chen"])
+    );
+    assert_eq!(timesheet["totals"]["unapprovedCount"], 1);
+}
+
+#[tokio::test]
 async fn owner_cannot_edit_rows_after_the_trial() {
     let app = TestApp::start().await;
     let scenario = Scenario::create(&app).await;
