@@ -188,6 +188,54 @@ test('approving all leaves the flagged row for its own approval', async ({
   await expect(page.getByText('Nothing to approve')).toBeVisible();
 });
 
+test('To approve leaves out the own row of a lead', async ({
+  openApp,
+  server,
+}) => {
+  const { booking, crew, owner, shift } = await createStaffedBooking(server);
+  const lead = await addMember(owner, {
+    displayName: 'Priya Nair',
+    role: 'lead',
+  });
+  const leadShift = await addShift(owner, {
+    bookingId: booking.id,
+    memberId: lead.memberId,
+  });
+  await recordAttendance('check-in', crew, shift.id, SHIFT_START);
+  await recordAttendance('check-in', lead, leadShift.id, SHIFT_START);
+  await recordAttendance('check-out', crew, shift.id, SHIFT_END);
+  await recordAttendance('check-out', lead, leadShift.id, SHIFT_END);
+  const page = await openApp(lead, { screen: ['Timesheets'] });
+
+  await page.getByRole('radio', { name: 'To approve · 1' }).click();
+
+  await expect(page.getByTestId('timesheet-row')).toHaveText([/Casey Crew/]);
+});
+
+test('a lead is offered a time entry for crew, but not for another lead', async ({
+  openApp,
+  server,
+}) => {
+  const { booking, owner, shift } = await createStaffedBooking(server);
+  const lead = await addMember(owner, { role: 'lead' });
+  const otherLead = await addMember(owner, { role: 'lead' });
+  const otherLeadShift = await addShift(owner, {
+    bookingId: booking.id,
+    memberId: otherLead.memberId,
+  });
+
+  const otherLeadPage = await openApp(lead, {
+    screen: ['ShiftDetail', { shiftId: otherLeadShift.id }],
+  });
+  await expect(getButton(otherLeadPage, 'Edit shift')).toBeVisible();
+  const crewPage = await openApp(lead, {
+    screen: ['ShiftDetail', { shiftId: shift.id }],
+  });
+
+  await expect(getButton(crewPage, /^Add time entry/)).toBeVisible();
+  await expect(getButton(otherLeadPage, /^Add time entry/)).toBeHidden();
+});
+
 test('the member sees an edit and its note in Hours', async ({
   openApp,
   server,

@@ -9,8 +9,9 @@ import { useState, type ReactElement } from 'react';
 
 import { ListCard, ListRow, type ListRowProps } from '@/components';
 import type { Schema } from '@/data';
-import { useIsReadOnly, useMembership } from '@/hooks/session';
+import { useIsReadOnly } from '@/hooks/session';
 import { hasCheckInOpened, hasOpenEntry } from '@/hooks/shifts';
+import { useTimesheetDetail } from '@/hooks/timesheets';
 import { ExcuseNoShowSheet, RemoveShiftSheet } from '@/screens/shared';
 
 const EDITABLE_STATUSES = new Set<Schema<'ShiftStatus'>>([
@@ -26,17 +27,14 @@ interface Props {
 
 export function ManagerActions({ now, shift }: Props): null | ReactElement {
   const navigation = useNavigation();
-  const { memberId, role } = useMembership();
   const canWrite = !useIsReadOnly();
   const [openSheet, setOpenSheet] = useState<'excuse' | 'remove' | null>(null);
   const { bookingId, id: shiftId, status, timeEntry } = shift;
-  const canWriteEntry =
-    canWrite && (role === 'owner' || shift.memberId !== memberId);
+  const canWriteEntry = useTimesheetDetail(shiftId).data?.row.canEdit ?? false;
 
   const candidates: (false | ListRowProps)[] = [
     canWriteEntry &&
       !timeEntry &&
-      status !== 'cancelled' &&
       hasCheckInOpened(shift, now) && {
         icon: ClockPlus,
         onPress: () => navigation.navigate('TimeEntryForm', { shiftId }),
