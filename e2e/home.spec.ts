@@ -64,6 +64,26 @@ test('a shift after the next 30 days is listed on request', async ({
   await expect(page.getByText('Bell gala')).toBeVisible();
 });
 
+test('the last of many shifts is rendered only after scrolling', async ({
+  openApp,
+  server,
+}) => {
+  const staffed = await createStaffedBooking(server);
+  for (let dayCount = 1; dayCount <= 30; dayCount += 1) {
+    await addLaterShift(staffed, dayCount);
+  }
+  const page = await openApp(staffed.crew);
+  const lastButton = page.getByRole('button', {
+    name: 'Confirm Bell gala on July 12',
+  });
+  await page.getByText('30 shifts · 120 h').hover();
+  await expect(lastButton).toHaveCount(0);
+
+  await page.mouse.wheel(0, 10_000);
+
+  await expect(lastButton).toBeVisible();
+});
+
 test('Home stops asking for availability once it is set', async ({
   openApp,
   server,

@@ -1,7 +1,13 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 
-import { EmptyState, ListCard, ListRow, SectionHeader } from '@/components';
+import {
+  Column,
+  EmptyState,
+  ListCard,
+  ListRow,
+  SectionHeader,
+} from '@/components';
 import { useAvailability } from '@/hooks/availability';
 import { useMembership } from '@/hooks/session';
 import { useOpenTab } from '@/navigation/useOpenTab';
@@ -12,7 +18,7 @@ export function EmptySchedule(): ReactElement {
   return useMembership().role === 'crew' ? (
     <EmptyCrewSchedule />
   ) : (
-    <>
+    <Column>
       <SectionHeader title="Your shifts" />
       <ListCard>
         <ListRow
@@ -21,7 +27,7 @@ export function EmptySchedule(): ReactElement {
           title={TITLE}
         />
       </ListCard>
-    </>
+    </Column>
   );
 }
 

@@ -30,11 +30,13 @@ type EntryProps<TItem> = {
   /** The top of each card in the `rows` layout. It receives the card's first item. */
   renderGroupHeader?: (item: TItem) => ReactNode;
   renderItem: (item: TItem) => ReactNode;
+  /** Replaces the default header of a section. It receives the section's first item. */
+  renderSectionHeader?: (item: TItem) => ReactNode;
 };
 
 type Props<TItem> = EntryProps<TItem> &
   ListStructure<TItem> & {
-    empty: ReactElement;
+    empty: null | ReactElement;
     errorMessage?: string;
     /** Scrolls with the items, as does `header`. */
     footer?: ReactNode;
@@ -131,6 +133,7 @@ function EntryView<TItem>({
   layout = 'rows',
   renderGroupHeader,
   renderItem,
+  renderSectionHeader,
 }: EntryProps<TItem> & { entry: ListEntry<TItem> }): ReactElement {
   const styles = useStyles();
   const rowStyles = useListRowStyles();
@@ -141,7 +144,9 @@ function EntryView<TItem>({
     <View style={(endsGroup || layout === 'cards') && styles.spaced}>
       {sectionTitle ? (
         <View style={styles.spaced}>
-          <SectionHeader title={sectionTitle} variant="overline" />
+          {renderSectionHeader?.(item) ?? (
+            <SectionHeader title={sectionTitle} variant="overline" />
+          )}
         </View>
       ) : null}
       {layout === 'cards' ? (

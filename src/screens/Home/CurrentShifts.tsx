@@ -1,33 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DateTime } from 'luxon';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '@/components';
-import type { Schema } from '@/data';
 import { getShiftTitle } from '@/screens/shared';
 import { formatDate } from '@/utils';
 
-import { EmptySchedule } from './EmptySchedule';
-import { LaterShifts } from './LaterShifts';
-import { organizeSchedule } from './organizeSchedule';
+import type { Schedule } from './organizeSchedule';
 import { RunningShiftCard } from './RunningShiftCard';
 import { UpcomingShiftCard } from './UpcomingShiftCard';
 
 interface Props {
   now: DateTime;
-  shifts: readonly Schema<'Shift'>[];
-  /** A manager's sections, which go below their current shift and above their later ones. */
-  teamSections: ReactNode;
+  schedule: Schedule;
 }
 
-export function OwnSchedule({
-  now,
-  shifts,
-  teamSections,
-}: Props): ReactElement {
+/** The shifts that need an action: forgotten check-outs, the running shift and the next one. */
+export function CurrentShifts({ now, schedule }: Props): ReactElement {
   const navigation = useNavigation();
-  const { forgottenShifts, laterShifts, nextShift, runningShift } =
-    organizeSchedule(shifts, now);
+  const { forgottenShifts, nextShift, runningShift } = schedule;
 
   return (
     <>
@@ -48,9 +39,6 @@ export function OwnSchedule({
       {nextShift && (
         <UpcomingShiftCard key={nextShift.id} now={now} shift={nextShift} />
       )}
-      {teamSections}
-      <LaterShifts now={now} shifts={laterShifts} />
-      {!runningShift && !nextShift && <EmptySchedule />}
     </>
   );
 }
