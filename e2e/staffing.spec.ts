@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import {
   addBooking,
   addLocation,
@@ -97,6 +99,41 @@ test('approval lists a proposal whose booking was cancelled', async ({
 
   await expect(getVisibleText(page, '1 skipped')).toBeVisible();
   await expect(getVisibleText(page, 'Ana Silva · Rossi wedding')).toBeVisible();
+});
+
+test('Needs attention opens Auto-staff on the month of the first open seat', async ({
+  openApp,
+  server,
+}) => {
+  const owner = await createOrganization(server);
+  await addBooking(owner, { locationId: (await addLocation(owner)).id });
+  await addJulyBooking(owner);
+  const page = await openApp(owner);
+
+  await pressButton(page, /^2 seats to fill/);
+  await pressButton(page, 'Fill them with Auto-staff');
+
+  await expect(page.getByRole('radio', { name: 'This month' })).toBeChecked();
+});
+
+test('a decision that fails after its row is gone is reported', async ({
+  openApp,
+  server,
+}) => {
+  const owner = await createOrganization(server);
+  await addAvailableMember(owner, { displayName: 'Ana Silva' });
+  await addJulyBooking(owner);
+  await owner.api.post('/staff/proposals', { body: {} });
+  const page = await openApp(owner, { screen: ['AutoStaff'] });
+  const heldRoutes: Route[] = [];
+  await page.route('**/staff/proposals/*', (route) => heldRoutes.push(route));
+  await pressButton(page, 'Accept Ana Silva for Rossi wedding');
+  await page.getByRole('radio', { name: 'This month' }).click();
+  await expect(getVisibleText(page, 'No upcoming bookings')).toBeVisible();
+
+  await heldRoutes[0]?.abort();
+
+  await expect(getVisibleText(page, 'Can’t reach Crewpin')).toBeVisible();
 });
 
 test('one tap covers a declined shift from its start', async ({

@@ -49,6 +49,31 @@ for (const { role, screen, text } of DEMO_SCREENS) {
   });
 }
 
+test('auto-staff proposals at 200%', async ({ openApp, server }) => {
+  const page = await openApp(await signInAs(server, 'owner'), {
+    fontScale,
+    screen: ['AutoStaff'],
+  });
+  await pressButton(page, 'Suggest crew');
+  await page
+    .getByRole('button', { name: /^Accept .* for / })
+    .first()
+    .click();
+  await expect(getVisibleText(page, 'Approve all accepted (1)')).toBeVisible();
+  await captureScreen(page, 'autostaff-review', { height: 1700 });
+
+  await page
+    .getByRole('button', { name: /^Swap / })
+    .first()
+    .click();
+  await expect(getVisibleText(page, 'best match first')).toBeVisible();
+  await captureScreen(page, 'autostaff-swap');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Crew hours');
+  await captureScreen(page, 'autostaff-hours');
+});
+
 test('sign-in at 200%', async ({ openApp }) => {
   const page = await openApp(null, { fontScale });
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();

@@ -36,7 +36,8 @@ export type RootStackParamList = PersonalParamList & {
   DeleteAccount: undefined;
 
   // Member of an organization
-  AutoStaff: undefined;
+  /** A `date` in the current month selects that month instead of the next. */
+  AutoStaff: undefined | { date: string };
   BookingDetail: { bookingId: string };
   BookingForm: undefined | { bookingId?: string };
   BookingImport: undefined;

@@ -13,14 +13,14 @@ import {
   showToast,
   StackScreen,
 } from '@/components';
-import { createId, getErrorMessage, getServerNow, type Schema } from '@/data';
+import { createId, getServerNow, type Schema } from '@/data';
 import {
   useCreateShift,
   useCrewOptions,
   useIsCreatingShift,
 } from '@/hooks/assignments';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
-import { getShiftTimes, TrialBanner } from '@/screens/shared';
+import { getShiftTimes, showErrorToast, TrialBanner } from '@/screens/shared';
 import { joinDetails, matchesSearch, toIsoInstant } from '@/utils';
 
 import { AssignmentSheet, type ShiftPhase } from './AssignmentSheet';
@@ -84,7 +84,7 @@ export function CrewPicker({ booking, organization }: Props): ReactElement {
         onError: (error) => {
           void query.refetch();
           if (!request) {
-            showToast(getErrorMessage(error), 'negative');
+            showErrorToast(error);
           }
         },
         onSuccess: () => {

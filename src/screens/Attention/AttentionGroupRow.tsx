@@ -13,7 +13,13 @@ import {
 } from '@/components';
 import type { Schema } from '@/data';
 import { useMembership } from '@/hooks/session';
-import { formatDateTime, formatNumber, formatTime, joinDetails } from '@/utils';
+import {
+  formatDateTime,
+  formatNumber,
+  formatTime,
+  joinDetails,
+  splitInstant,
+} from '@/utils';
 
 import type { AttentionItem, GroupDefinition } from './attentionGroups';
 
@@ -30,7 +36,7 @@ export function AttentionGroupRow({
   group,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const { role } = useMembership();
+  const { role, timezone } = useMembership();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = definition.formatTitle(group.count);
   const unlistedCount = group.items.reduce(
@@ -43,7 +49,9 @@ export function AttentionGroupRow({
 
   function openAutoStaff(): void {
     setIsSheetOpen(false);
-    navigation.navigate('AutoStaff');
+    navigation.navigate('AutoStaff', {
+      date: splitInstant(firstItem.startsAt, timezone).date,
+    });
   }
 
   function openFix({ bookingId, locationId, shiftId }: AttentionItem): void {

@@ -14,15 +14,16 @@ import {
   showToast,
   StackScreen,
 } from '@/components';
-import { getErrorMessage, type Schema } from '@/data';
+import type { Schema } from '@/data';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
 import {
   useApproveProposals,
   useGenerateProposals,
   useStaffPlan,
 } from '@/hooks/staffing';
+import type { ScreenProps } from '@/navigation/types';
 import { useOpenTab } from '@/navigation/useOpenTab';
-import { TrialBanner } from '@/screens/shared';
+import { showErrorToast, TrialBanner } from '@/screens/shared';
 import { formatMonth, formatNumber, getCalendarRange, getToday } from '@/utils';
 
 import { ApprovalSheet } from './ApprovalSheet';
@@ -37,11 +38,15 @@ import { PlanSummary } from './PlanSummary';
 import { ProposalRow } from './ProposalRow';
 import { SwapSheet } from './SwapSheet';
 
-export function AutoStaffScreen(): ReactElement {
+export function AutoStaffScreen({
+  route,
+}: ScreenProps<'AutoStaff'>): ReactElement {
   const today = getToday(useMembership().timezone);
   const currentMonth = getCalendarRange('month', today).from;
   const nextMonth = getCalendarRange('month', today, 1).from;
-  const [month, setMonth] = useState(nextMonth);
+  const [month, setMonth] = useState(
+    route.params && route.params.date < nextMonth ? currentMonth : nextMonth,
+  );
   const [swappedItem, setSwappedItem] = useState<ProposalItem>();
   const isReadOnly = useIsReadOnly();
   const query = useStaffPlan(month);
@@ -53,7 +58,7 @@ export function AutoStaffScreen(): ReactElement {
 
   function generateProposals(): void {
     generation.mutate(month, {
-      onError: showError,
+      onError: showErrorToast,
       onSuccess: ({ proposals }) => {
         if (proposals.length === 0) {
           showToast('Nobody is free for the open seats.', 'info');
@@ -104,7 +109,7 @@ export function AutoStaffScreen(): ReactElement {
         busy={approval.isPending}
         disabled={isReadOnly || generation.isPending || acceptedCount === 0}
         label={`Approve all accepted (${formatNumber(acceptedCount)})`}
-        onPress={() => approval.mutate(month, { onError: showError })}
+        onPress={() => approval.mutateAsync(month).catch(showErrorToast)}
       />
     );
   }
@@ -169,10 +174,6 @@ export function AutoStaffScreen(): ReactElement {
       )}
     </StackScreen>
   );
-}
-
-function showError(error: Error): void {
-  showToast(getErrorMessage(error), 'negative');
 }
 
 function NothingToStaff({

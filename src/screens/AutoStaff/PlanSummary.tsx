@@ -12,10 +12,10 @@ import {
   NoticeBanner,
   ProgressBar,
   Row,
-  showToast,
 } from '@/components';
-import { getErrorMessage, type Schema } from '@/data';
+import type { Schema } from '@/data';
 import { useAcceptAllProposals } from '@/hooks/staffing';
+import { showErrorToast } from '@/screens/shared';
 import { formatCount, formatList, formatNumber } from '@/utils';
 
 import { CrewHoursSheet } from './CrewHoursSheet';
@@ -40,12 +40,6 @@ export function PlanSummary({
   const namesWithoutAvailability = plan.members
     .filter(({ hasAvailability }) => !hasAvailability)
     .map(({ displayName }) => displayName);
-
-  function acceptAll(): void {
-    acceptance.mutate(plan.month, {
-      onError: (error) => showToast(getErrorMessage(error), 'negative'),
-    });
-  }
 
   return (
     <>
@@ -92,7 +86,9 @@ export function PlanSummary({
               fill
               icon={CheckCheck}
               label="Accept all"
-              onPress={acceptAll}
+              onPress={() =>
+                acceptance.mutateAsync(plan.month).catch(showErrorToast)
+              }
               size="compact"
               variant="secondary"
             />

@@ -4,17 +4,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
-import {
-  Avatar,
-  Button,
-  Column,
-  ListRow,
-  Row,
-  showToast,
-  StatusChip,
-} from '@/components';
-import { getErrorMessage } from '@/data';
+import { Avatar, Button, Column, ListRow, Row, StatusChip } from '@/components';
 import { useUpdateProposal } from '@/hooks/staffing';
+import { showErrorToast } from '@/screens/shared';
 
 import { CONFLICT_LABELS } from './conflicts';
 import type { ProposalItem } from './planItems';
@@ -25,6 +17,7 @@ const DECISIONS = {
   rejected: { icon: X, label: 'Reject', variant: 'secondary' },
 } as const;
 
+type Decision = keyof typeof DECISIONS;
 type Props = { disabled: boolean; item: ProposalItem; onSwap: () => void };
 
 export function ProposalRow({ disabled, item, onSwap }: Props): ReactElement {
@@ -34,7 +27,17 @@ export function ProposalRow({ disabled, item, onSwap }: Props): ReactElement {
   const isAccepted = proposal.state === 'accepted' && !conflict;
   const subject = `${displayName} for ${booking.clientName}`;
 
-  function renderDecision(state: keyof typeof DECISIONS): ReactElement {
+  // The callbacks of `mutate` would not run once the row has scrolled out of the list.
+  async function saveDecision(state: Decision): Promise<void> {
+    try {
+      await update.mutateAsync({ state });
+      setIsExpanded(false);
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  function renderDecision(state: Decision): ReactElement {
     const isSubmitting = update.isPending && update.variables.state === state;
     return (
       <Button
@@ -43,15 +46,7 @@ export function ProposalRow({ disabled, item, onSwap }: Props): ReactElement {
         busy={isSubmitting}
         disabled={disabled || (update.isPending && !isSubmitting)}
         fill={proposal.state !== 'rejected'}
-        onPress={() =>
-          update.mutate(
-            { state },
-            {
-              onError: (error) => showToast(getErrorMessage(error), 'negative'),
-              onSuccess: () => setIsExpanded(false),
-            },
-          )
-        }
+        onPress={() => saveDecision(state)}
         size="compact"
       />
     );

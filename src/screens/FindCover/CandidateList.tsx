@@ -14,11 +14,11 @@ import {
   showToast,
   StatusChip,
 } from '@/components';
-import { createId, getErrorMessage, getServerNow, type Schema } from '@/data';
+import { createId, getServerNow, type Schema } from '@/data';
 import { useCreateShift, useIsCreatingShift } from '@/hooks/assignments';
 import { useIsReadOnly } from '@/hooks/session';
 import { useCoverCandidates } from '@/hooks/staffing';
-import { ArrivalSheet, TrialBanner } from '@/screens/shared';
+import { ArrivalSheet, showErrorToast, TrialBanner } from '@/screens/shared';
 import { formatTimeRange, joinDetails, parseDateTime } from '@/utils';
 
 import { CandidateRow } from './CandidateRow';
@@ -64,7 +64,7 @@ export function CandidateList({
     } catch (error) {
       void query.refetch();
       if (arrivesAt === undefined) {
-        showToast(getErrorMessage(error), 'negative');
+        showErrorToast(error);
       }
       return;
     }

@@ -1,10 +1,10 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 
-import { showToast, SwitchRow } from '@/components';
-import { getErrorMessage } from '@/data';
+import { SwitchRow } from '@/components';
 import { useSetNotificationsEnabled } from '@/hooks/account';
 import { useMe } from '@/hooks/session';
+import { showErrorToast } from '@/screens/shared';
 
 export function NotificationsRow(): ReactElement {
   const { data: me } = useMe();
@@ -13,7 +13,7 @@ export function NotificationsRow(): ReactElement {
   function setEnabled(isEnabled: boolean): void {
     if (!isPending) {
       mutate(isEnabled, {
-        onError: (error) => showToast(getErrorMessage(error), 'negative'),
+        onError: showErrorToast,
       });
     }
   }

@@ -4,8 +4,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 
 import { Button, showToast } from '@/components';
-import { getErrorMessage } from '@/data';
 import { useApproveUnflaggedEntries } from '@/hooks/timesheets';
+import { showErrorToast } from '@/screens/shared';
 import { formatCount, formatNumber, type DateRange } from '@/utils';
 
 interface Props {
@@ -26,7 +26,7 @@ export function ApproveAllButton({
       const { approvedCount } = await approval.mutateAsync(range);
       showToast(`${formatCount(approvedCount, 'timesheet')} approved`);
     } catch (error) {
-      showToast(getErrorMessage(error), 'negative');
+      showErrorToast(error);
     }
   }
 

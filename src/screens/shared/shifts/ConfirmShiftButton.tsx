@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Button, showToast } from '@/components';
-import { getErrorMessage } from '@/data';
 import { useConfirmShift } from '@/hooks/shifts';
+
+import { showErrorToast } from '../showErrorToast';
 
 type Props = Pick<
   ComponentProps<typeof Button>,
@@ -20,7 +21,7 @@ export function ConfirmShiftButton({
       await confirmation.mutateAsync();
       showToast('Shift confirmed');
     } catch (error) {
-      showToast(getErrorMessage(error), 'negative');
+      showErrorToast(error);
     }
   }
 

@@ -1,0 +1,6 @@
+import { showToast } from '@/components';
+import { getErrorMessage } from '@/data';
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'negative');
+}
