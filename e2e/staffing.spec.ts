@@ -46,7 +46,7 @@ test('a swapped and approved proposal reaches the Home of the crew member', asyn
 
   await pressButton(page, 'Suggest crew');
   await pressButton(page, 'Swap Ana Silva for Rossi wedding');
-  await pressButton(page, 'Choose Ben Ortiz');
+  await pressButton(page, /^Choose Ben Ortiz\. Free for the whole shift/);
   await pressButton(page, 'Approve all accepted (1)');
 
   await expect(getVisibleText(page, '1 shift assigned')).toBeVisible();

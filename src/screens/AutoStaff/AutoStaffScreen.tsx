@@ -129,6 +129,7 @@ export function AutoStaffScreen({
       }
       footer={renderPrimaryAction()}
       scroll={false}
+      subtitle={formatMonth(month)}
       title="Auto-staff"
     >
       <PagedList

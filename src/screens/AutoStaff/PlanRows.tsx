@@ -59,7 +59,14 @@ export function UnfilledSeatsRow({
 }: UnfilledSeatsProps): ReactElement {
   return (
     <ListRow
-      control={
+      leading={<EmptySeat tone="caution" />}
+      subtitle={seats.reason}
+      title={joinDetails(
+        'Needs crew',
+        seats.seatCount > 1 && formatCount(seats.seatCount, 'seat'),
+      )}
+      tone="caution"
+      trailing={
         onSuggest && seats.eligibleCount > 0 ? (
           <Button
             label="Suggest"
@@ -69,13 +76,6 @@ export function UnfilledSeatsRow({
           />
         ) : undefined
       }
-      leading={<EmptySeat tone="caution" />}
-      subtitle={seats.reason}
-      title={joinDetails(
-        'Needs crew',
-        seats.seatCount > 1 && formatCount(seats.seatCount, 'seat'),
-      )}
-      tone="caution"
     />
   );
 }

@@ -70,7 +70,7 @@ export function PlanSummary({
           progress={seatCount === 0 ? 1 : filledSeatCount / seatCount}
           tone="positive"
         />
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           <Button
             fill
             icon={ChartBar}

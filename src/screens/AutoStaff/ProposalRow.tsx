@@ -55,11 +55,11 @@ export function ProposalRow({ disabled, item, onSwap }: Props): ReactElement {
   if (proposal.state === 'rejected') {
     return (
       <ListRow
-        control={renderDecision('proposed')}
         leading={<Avatar name={displayName} />}
         subtitle="Rejected"
         subtitleTone="negative"
         title={displayName}
+        trailing={renderDecision('proposed')}
       />
     );
   }
@@ -67,7 +67,7 @@ export function ProposalRow({ disabled, item, onSwap }: Props): ReactElement {
   return (
     <Column>
       <ListRow
-        accessibilityLabel={`Accepted: ${subject}. Change`}
+        accessibilityLabel={`Accepted: ${subject}. ${proposal.reason}. Change`}
         leading={<Avatar name={displayName} />}
         onPress={isAccepted ? () => setIsExpanded(!isExpanded) : undefined}
         subtitle={conflict ? CONFLICT_LABELS[conflict] : proposal.reason}
@@ -80,7 +80,7 @@ export function ProposalRow({ disabled, item, onSwap }: Props): ReactElement {
         }
       />
       {(!isAccepted || isExpanded) && (
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           {renderDecision('rejected')}
           {canSwap && (
             <Button

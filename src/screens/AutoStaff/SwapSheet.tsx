@@ -43,8 +43,8 @@ export function SwapSheet({ item, onClose }: Props): ReactElement {
       layout="list"
       onClose={onClose}
       subtitle={joinDetails(
-        booking.clientName,
         formatDate(booking.startsAt, booking.timezone),
+        booking.clientName,
       )}
       title={`Swap ${getFirstName(displayName)}`}
       visible
@@ -66,7 +66,7 @@ export function SwapSheet({ item, onClose }: Props): ReactElement {
           query={query}
           renderItem={(candidate) => (
             <ListRow
-              accessibilityLabel={`Choose ${candidate.displayName}`}
+              accessibilityLabel={`Choose ${candidate.displayName}. ${candidate.reason}`}
               control={
                 update.isPending &&
                 update.variables.memberId === candidate.memberId ? (
