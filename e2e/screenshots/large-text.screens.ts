@@ -4,6 +4,7 @@ import type { ScreenTarget } from '@/navigation/types';
 import {
   captureScreen,
   checkIn,
+  createOrganization,
   expect,
   getTimeAfter,
   getVisibleText,
@@ -12,6 +13,7 @@ import {
   signInAs,
   test,
 } from '../support';
+import { addAvailableMember, addJulyBooking } from '../support/staffing';
 import { createEventNight } from './eventNight';
 
 const fontScale = 2;
@@ -48,6 +50,33 @@ for (const { role, screen, text } of DEMO_SCREENS) {
     await captureScreen(page, `${role}-${screen[0].toLowerCase()}`, TALL);
   });
 }
+
+test('auto-staff proposals at 200%', async ({ openApp, server }) => {
+  const owner = await createOrganization(server);
+  await addJulyBooking(owner, 3);
+  for (const displayName of [
+    'Ana Silva',
+    'Ben Ortiz',
+    'Ines Roy',
+    'Theo Park',
+  ]) {
+    await addAvailableMember(owner, { displayName });
+  }
+  const page = await openApp(owner, { fontScale, screen: ['AutoStaff'] });
+  await pressButton(page, 'Suggest crew');
+  await pressButton(page, /^Accept Ana Silva/);
+  await pressButton(page, /^Reject Ines Roy/);
+  await expect(getVisibleText(page, 'Rejected')).toBeVisible();
+  await captureScreen(page, 'autostaff-review', { height: 1900 });
+
+  await pressButton(page, /^Swap Ben Ortiz/);
+  await expect(getVisibleText(page, 'best match first')).toBeVisible();
+  await captureScreen(page, 'autostaff-swap');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Crew hours');
+  await captureScreen(page, 'autostaff-hours');
+});
 
 test('sign-in at 200%', async ({ openApp }) => {
   const page = await openApp(null, { fontScale });
