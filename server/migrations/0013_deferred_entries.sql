@@ -11,7 +11,7 @@ ALTER TABLE locked_overtime
     ADD CONSTRAINT locked_overtime_unique
         UNIQUE NULLS NOT DISTINCT (pay_period_id, member_id, accounting_date, deferred_from_date);
 
--- A deferred entry is dated on the day after a period that was locked before its check-in. The
+-- A deferred entry is dated on the day after a period that was locked before its end. The
 -- entries of a locked period are skipped, because its stored overtime must not change.
 WITH candidates AS MATERIALIZED (
     SELECT entry.id, (entry.check_in_at AT TIME ZONE zone.name)::date AS check_in_date
@@ -24,7 +24,8 @@ WITH candidates AS MATERIALIZED (
     WHERE EXISTS (
         SELECT FROM audit_log
         WHERE organization_id = previous.organization_id AND subject_id = previous.id
-          AND action = 'period_locked' AND created_at <= entry.check_in_at
+          AND action = 'period_locked'
+          AND (created_at AT TIME ZONE zone.name)::date <= previous.end_date
     ) AND NOT EXISTS (
         SELECT FROM pay_periods
         WHERE organization_id = entry.organization_id AND locked

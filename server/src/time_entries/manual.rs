@@ -142,6 +142,7 @@ pub async fn update_time_entry(
     validate_times(check_in_at, check_out_at, caller.now)?;
     require_no_overlap(&mut tx, &shift, check_in_at, check_out_at, caller.now).await?;
 
+    // An entry that moves to another date is no longer deferred.
     sqlx::query!(
         "UPDATE time_entries SET
              check_in_at = $2, check_out_at = $3, flags = $4, edited_by = $5, accounting_date = $6,

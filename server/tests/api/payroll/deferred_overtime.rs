@@ -155,3 +155,26 @@ async fn migration_keeps_the_split_of_a_locked_period() {
 
     assert_eq!(fixture.get_hours(SECOND_PERIOD).await, [4, 6]);
 }
+
+#[tokio::test]
+async fn migration_finds_a_deferred_entry_that_was_edited_to_before_the_lock() {
+    let app = TestApp::start().await;
+    let fixture = Fixture::create_now(&app).await;
+    app.set_clock("2027-06-18 09:00");
+    record_36_hours(&fixture, 14).await;
+    fixture.lock_period(FIRST_PERIOD).await.expect_success();
+    let (starts_at, ends_at) = ("2027-06-18 09:10", "2027-06-18 18:00");
+    let shift_id = fixture.schedule_shift(starts_at, ends_at).await;
+    let shift = fixture
+        .work_shift(&fixture.maya, &shift_id, starts_at, ends_at)
+        .await;
+    app.set_clock(LATER_TIME);
+    fixture
+        .edit_entry(&shift["timeEntry"], "2027-06-18 08:00", ends_at)
+        .await
+        .expect_success();
+
+    repeat_migration(&app).await;
+
+    assert_eq!(fixture.get_hours(SECOND_PERIOD).await, [4, 6]);
+}
