@@ -22,9 +22,10 @@ impl Stop<'_> {
 struct Label {
     stop_index: usize,
     value: f32,
-    previous_label: Option<usize>,
+    previous_label_index: Option<usize>,
     /// The slot from which the member travels to the next stop. Travel time applies across stops
-    /// without a pin, so this is the last pinned stop, if there is one.
+    /// without a pin, so this is the last pinned stop, if there is one. By the triangle
+    /// inequality, a stop that is reachable from it is reachable from every earlier one.
     departure: Slot,
 }
 
@@ -32,11 +33,16 @@ struct Label {
 struct Choice {
     stop_value: f32,
     /// The best itinerary that ends with this stop.
-    label: usize,
+    label_index: usize,
     /// The best itinerary that ends with this choice or an earlier one.
-    best_label: usize,
-    /// The latest target stop index and result of `find_alternative`.
-    cached_alternative: Option<(usize, usize)>,
+    best_label_index: usize,
+    cached_alternative: Option<Alternative>,
+}
+
+/// A result of `Planner::find_alternative`.
+struct Alternative {
+    target_index: usize,
+    label_index: usize,
 }
 
 pub(crate) struct Planner<'a> {
@@ -63,16 +69,16 @@ impl<'a> Planner<'a> {
         self.labels.clear();
         self.choices.clear();
         self.choice_ends.clear();
-        let (mut best_value, mut best_label) = (0.0, 0);
+        let (mut best_value, mut best_label_index) = (0.0, 0);
         for (stop_index, stop_value) in options.filter(|&(_, value)| value > 0.0) {
-            let label = self.add_label(stop_index, stop_value, stop_index);
-            if self.labels[label].value > best_value {
-                (best_value, best_label) = (self.labels[label].value, label);
+            let label_index = self.add_label(stop_index, stop_value, stop_index);
+            if self.labels[label_index].value > best_value {
+                (best_value, best_label_index) = (self.labels[label_index].value, label_index);
             }
             self.choices.push(Choice {
                 stop_value,
-                label,
-                best_label,
+                label_index,
+                best_label_index,
                 cached_alternative: None,
             });
             self.choice_ends
@@ -83,21 +89,24 @@ impl<'a> Planner<'a> {
 
     /// Returns the stop indexes of the itinerary that was planned last.
     pub fn iterate_stops(&self) -> impl Iterator<Item = usize> {
-        let last_label = self.choices.last().map(|choice| choice.best_label);
-        std::iter::successors(last_label, |&index| self.labels[index].previous_label)
-            .map(|index| self.labels[index].stop_index)
+        let last_label_index = self.choices.last().map(|choice| choice.best_label_index);
+        std::iter::successors(last_label_index, |&index| {
+            self.labels[index].previous_label_index
+        })
+        .map(|index| self.labels[index].stop_index)
     }
 
     /// Adds the best itinerary that ends with `stop_index`, and whose earlier stops leave time to
     /// reach the stop at `target_index`. Returns its label.
     fn add_label(&mut self, stop_index: usize, stop_value: f32, target_index: usize) -> usize {
         let stop = &self.stops[stop_index];
-        let previous_label = self.find_best_predecessor(stop.slot.interval.start, target_index);
-        let previous = previous_label.map(|index| &self.labels[index]);
+        let previous_label_index =
+            self.find_best_predecessor(stop.slot.interval.start, target_index);
+        let previous = previous_label_index.map(|index| &self.labels[index]);
         self.labels.push(Label {
             stop_index,
             value: stop_value + previous.map_or(0.0, |label| label.value),
-            previous_label,
+            previous_label_index,
             departure: match previous {
                 Some(label) if !stop.is_pinned => label.departure,
                 _ => stop.slot,
@@ -110,46 +119,50 @@ impl<'a> Planner<'a> {
     fn find_best_predecessor(&mut self, deadline: i64, target_index: usize) -> Option<usize> {
         let target = &self.stops[target_index];
         let earlier_count = self.choice_ends.partition_point(|&end| end <= deadline);
-        let (mut best_value, mut best_label) = (0.0, None);
+        let (mut best_value, mut best_label_index) = (0.0, None);
         for choice_index in (0..earlier_count).rev() {
             let choice = &self.choices[choice_index];
-            let prefix_best = &self.labels[choice.best_label];
+            let prefix_best = &self.labels[choice.best_label_index];
             if prefix_best.value <= best_value {
                 break;
             }
             if target.is_reachable_from(prefix_best.departure) {
-                return Some(choice.best_label);
+                return Some(choice.best_label_index);
             }
-            let own_best = &self.labels[choice.label];
+            let own_best = &self.labels[choice.label_index];
             if own_best.value <= best_value {
                 continue;
             }
-            let label = if target.is_reachable_from(own_best.departure) {
-                choice.label
+            let label_index = if target.is_reachable_from(own_best.departure) {
+                choice.label_index
             } else if self.stops[own_best.stop_index].is_pinned {
                 continue;
             } else {
                 self.find_alternative(choice_index, target_index)
             };
-            if self.labels[label].value > best_value {
-                (best_value, best_label) = (self.labels[label].value, Some(label));
+            if self.labels[label_index].value > best_value {
+                (best_value, best_label_index) =
+                    (self.labels[label_index].value, Some(label_index));
             }
         }
-        best_label
+        best_label_index
     }
 
     /// For a choice without a pin, whose best itinerary has an earlier stop too far from the
     /// target: returns the best one that has none. The cache keeps the recursion polynomial.
     fn find_alternative(&mut self, choice_index: usize, target_index: usize) -> usize {
         let choice = &self.choices[choice_index];
-        if let Some((cached_index, label)) = choice.cached_alternative
-            && cached_index == target_index
+        if let Some(cached) = &choice.cached_alternative
+            && cached.target_index == target_index
         {
-            return label;
+            return cached.label_index;
         }
-        let stop_index = self.labels[choice.label].stop_index;
-        let label = self.add_label(stop_index, choice.stop_value, target_index);
-        self.choices[choice_index].cached_alternative = Some((target_index, label));
-        label
+        let stop_index = self.labels[choice.label_index].stop_index;
+        let label_index = self.add_label(stop_index, choice.stop_value, target_index);
+        self.choices[choice_index].cached_alternative = Some(Alternative {
+            target_index,
+            label_index,
+        });
+        label_index
     }
 }

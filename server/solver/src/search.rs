@@ -7,9 +7,9 @@
 
 use crate::itinerary::{Planner, Stop};
 
-/// A component gets `PAIR_VISIT_LIMIT / eligible pairs` sweeps, but at least one cycle, and at
+/// A component gets `PAIR_VISIT_BUDGET / eligible pairs` sweeps, but at least one cycle, and at
 /// most `SWEEP_LIMIT`.
-const PAIR_VISIT_LIMIT: usize = 30_000_000;
+const PAIR_VISIT_BUDGET: usize = 30_000_000;
 const SWEEP_LIMIT: usize = 4000;
 const SWEEPS_PER_BOUND: usize = 8;
 
@@ -77,7 +77,8 @@ pub(crate) fn maximize_filled_seats(
 ) -> SearchResult {
     let mut search = Search::new(component, initial_crews);
     let pair_count: usize = component.eligible_stops.iter().map(Vec::len).sum();
-    let sweep_count = (PAIR_VISIT_LIMIT / pair_count.max(1)).clamp(FIRST_CYCLE_LENGTH, SWEEP_LIMIT);
+    let sweep_count =
+        (PAIR_VISIT_BUDGET / pair_count.max(1)).clamp(FIRST_CYCLE_LENGTH, SWEEP_LIMIT);
     for (sweep_index, (penalty, step)) in iterate_parameters(sweep_count).enumerate() {
         if search.is_optimal() {
             break;
