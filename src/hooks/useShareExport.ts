@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'react-redux';
 
-import { showToast } from '@/components';
-import { getErrorMessage } from '@/data';
 import { usePlatformServices } from '@/platform';
 import type { RootState } from '@/store/types';
+
+import { showErrorToast } from './showErrorToast';
 
 interface CsvExport {
   download: () => Promise<ArrayBuffer>;
@@ -28,6 +28,6 @@ export function useShareExport(): UseMutationResult<void, Error, CsvExport> {
         });
       }
     },
-    onError: (error) => showToast(getErrorMessage(error), 'negative'),
+    onError: (error) => showErrorToast(error),
   });
 }

@@ -20,7 +20,8 @@ import {
   useIsCreatingShift,
 } from '@/hooks/assignments';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
-import { getShiftTimes, showErrorToast, TrialBanner } from '@/screens/shared';
+import { showErrorToast } from '@/hooks/showErrorToast';
+import { getShiftTimes, TrialBanner } from '@/screens/shared';
 import { joinDetails, matchesSearch, toIsoInstant } from '@/utils';
 
 import { AssignmentSheet, type ShiftPhase } from './AssignmentSheet';

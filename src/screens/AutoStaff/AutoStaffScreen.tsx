@@ -16,6 +16,7 @@ import {
 } from '@/components';
 import type { Schema } from '@/data';
 import { useIsReadOnly, useMembership } from '@/hooks/session';
+import { showErrorToast } from '@/hooks/showErrorToast';
 import {
   useApproveProposals,
   useGenerateProposals,
@@ -23,7 +24,7 @@ import {
 } from '@/hooks/staffing';
 import type { ScreenProps } from '@/navigation/types';
 import { useOpenTab } from '@/navigation/useOpenTab';
-import { showErrorToast, TrialBanner } from '@/screens/shared';
+import { TrialBanner } from '@/screens/shared';
 import { formatMonth, formatNumber, getCalendarRange, getToday } from '@/utils';
 
 import { ApprovalSheet } from './ApprovalSheet';

@@ -14,8 +14,8 @@ import {
   Row,
 } from '@/components';
 import type { Schema } from '@/data';
+import { showErrorToast } from '@/hooks/showErrorToast';
 import { useAcceptAllProposals } from '@/hooks/staffing';
-import { showErrorToast } from '@/screens/shared';
 import { formatCount, formatList, formatNumber } from '@/utils';
 
 import { CrewHoursSheet } from './CrewHoursSheet';

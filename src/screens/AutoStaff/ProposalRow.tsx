@@ -5,8 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
 import { Avatar, Button, Column, ListRow, Row, StatusChip } from '@/components';
+import { showErrorToast } from '@/hooks/showErrorToast';
 import { useUpdateProposal } from '@/hooks/staffing';
-import { showErrorToast } from '@/screens/shared';
 
 import { CONFLICT_LABELS } from './conflicts';
 import type { ProposalItem } from './planItems';

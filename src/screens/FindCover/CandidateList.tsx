@@ -17,8 +17,9 @@ import {
 import { createId, getServerNow, type Schema } from '@/data';
 import { useCreateShift, useIsCreatingShift } from '@/hooks/assignments';
 import { useIsReadOnly } from '@/hooks/session';
+import { showErrorToast } from '@/hooks/showErrorToast';
 import { useCoverCandidates } from '@/hooks/staffing';
-import { ArrivalSheet, showErrorToast, TrialBanner } from '@/screens/shared';
+import { ArrivalSheet, TrialBanner } from '@/screens/shared';
 import { formatTimeRange, joinDetails, parseDateTime } from '@/utils';
 
 import { CandidateRow } from './CandidateRow';

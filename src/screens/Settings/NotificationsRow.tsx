@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { SwitchRow } from '@/components';
 import { useSetNotificationsEnabled } from '@/hooks/account';
 import { useMe } from '@/hooks/session';
-import { showErrorToast } from '@/screens/shared';
+import { showErrorToast } from '@/hooks/showErrorToast';
 
 export function NotificationsRow(): ReactElement {
   const { data: me } = useMe();

@@ -4,8 +4,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 
 import { Button, showToast } from '@/components';
+import { showErrorToast } from '@/hooks/showErrorToast';
 import { useApproveUnflaggedEntries } from '@/hooks/timesheets';
-import { showErrorToast } from '@/screens/shared';
 import { formatCount, formatNumber, type DateRange } from '@/utils';
 
 interface Props {

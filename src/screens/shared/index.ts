@@ -18,7 +18,6 @@ export * from './shifts/shiftText';
 export * from './shifts/ShiftTimer';
 export * from './shifts/shiftTimes';
 export * from './shifts/TimeProgressBar';
-export * from './showErrorToast';
 export * from './timesheets/ApproveButton';
 export * from './timesheets/DurationStats';
 export * from './timesheets/EditRestrictionNotice';

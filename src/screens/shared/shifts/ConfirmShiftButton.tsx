@@ -2,8 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Button, showToast } from '@/components';
 import { useConfirmShift } from '@/hooks/shifts';
-
-import { showErrorToast } from '../showErrorToast';
+import { showErrorToast } from '@/hooks/showErrorToast';
 
 type Props = Pick<
   ComponentProps<typeof Button>,
